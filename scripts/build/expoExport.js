@@ -1,0 +1,25 @@
+import { createRequire } from "node:module";
+import path from "node:path";
+
+import { ROOT, run } from "../setup/run.js";
+
+const APP_DIR = path.join(ROOT, "app");
+
+/** Bundles the app with no network. Expo's own output goes to standard error. */
+export function expoExport(args, env) {
+  const cli = createRequire(`${APP_DIR}/`).resolve("expo/bin/cli");
+  return run(process.execPath, [cli, "export", ...args], {
+    cwd: APP_DIR,
+    // `npm pack` prints the tarball's name on standard output, and builds first.
+    stdio: ["ignore", process.stderr, process.stderr],
+    env: {
+      ...process.env,
+      CI: "1",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_NO_DOTENV: "1",
+      NODE_ENV: "production",
+      ...env,
+    },
+  });
+}
