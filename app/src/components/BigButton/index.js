@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import Touchable from "~/components/Touchable";
+import { radius, useTheme } from "~/theme";
+
+export default function BigButton({
+  label,
+  detail,
+  icon,
+  tone = "primary",
+  ...props
+}) {
+  const { fill, on } = useTheme().tones[tone];
+  return (
+    <Touchable style={[styles.button, { backgroundColor: fill }]} {...props}>
+      <Icon name={icon} size={32} color={on} />
+      <View style={styles.words}>
+        <Text variant="title" style={{ color: on }}>
+          {label}
+        </Text>
+        {detail && (
+          <Text variant="secondary" style={{ color: on }}>
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 80,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 16,
+    paddingHorizontal: 20,
+    paddingVertical: 12,
+    borderRadius: radius.big,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,4 @@
+import { create } from "zustand";
+
+/** A hint for the screens. Nothing waits for it before sending. */
+export const useConnectivity = create(() => ({ isOnline: true }));

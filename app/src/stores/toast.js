@@ -1,0 +1,5 @@
+import { create } from "zustand";
+
+export const useToast = create(() => ({ message: null }));
+
+export const showToast = (message) => useToast.setState({ message });

@@ -1,0 +1,7 @@
+import { useColorScheme } from "react-native";
+
+import { darkTheme, lightTheme } from "./themes";
+
+export default function useTheme() {
+  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+}
