@@ -12,6 +12,8 @@ import { SetupError } from "./cli/SetupError.js";
 
 const SECRET_MIN_LENGTH = 32;
 const PACKAGED_WEB_DIR = fileURLToPath(new URL("../dist", import.meta.url));
+const ON = /^(1|true|on|yes)$/i;
+const OFF = /^(0|false|off|no)$/i;
 const PROXY_RANGE_NAMES = ["loopback", "linklocal", "uniquelocal"];
 
 /** Every setting, read from `env`. Throws one error that names each bad value. */
@@ -78,8 +80,8 @@ function host(text) {
 }
 
 function onOrOff(text) {
-  if (/^(1|true|on|yes)$/i.test(text)) return true;
-  if (/^(0|false|off|no)$/i.test(text)) return false;
+  if (ON.test(text)) return true;
+  if (OFF.test(text)) return false;
   throw new Error(`"${text}" is neither 1 nor 0`);
 }
 
@@ -116,18 +118,18 @@ function phones(text) {
   return [...new Set(numbers)];
 }
 
-/** As Fastify takes it: how many proxies stand in front, or their addresses. */
+/** The addresses whose X-Forwarded-For is believed. */
 function proxies(text) {
-  if (/^\d+$/.test(text)) return +text || false;
-  // Trusting every hop would let a caller choose its own address.
-  if (/^(true|false)$/i.test(text)) return onOrOff(text) && 1;
+  // Trusting every address would let a caller choose its own.
+  if (ON.test(text)) return PROXY_RANGE_NAMES;
+  if (OFF.test(text)) return false;
   const ranges = listed(text);
   const wrong = ranges.find(
     (range) =>
       !PROXY_RANGE_NAMES.includes(range) && !isIP(range.replace(/\/\d+$/, "")),
   );
   if (!wrong) return ranges;
-  throw new Error(`"${wrong}" is not a number of proxies or an IP address`);
+  throw new Error(`"${wrong}" is not 1, an IP address or a CIDR range`);
 }
 
 function rescueBodiesFile(file) {

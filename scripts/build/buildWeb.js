@@ -1,4 +1,4 @@
-import { existsSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
@@ -17,6 +17,11 @@ export async function buildWeb() {
     () => null,
   );
   if (built === fingerprint) return;
+  if (!built && existsSync(webDir) && readdirSync(webDir).length > 0) {
+    throw new Error(
+      `WEB_DIR: ${webDir} holds files that are not a web build, and building would replace them.`,
+    );
+  }
 
   console.error("Building the web app…");
   const draft = `${webDir}.new-${process.pid}`;
