@@ -41,6 +41,11 @@ export default [
     files: ["{tests,bench,scripts}/**"],
     rules: { "react-hooks/rules-of-hooks": "off" },
   },
+  {
+    // Its packages are installed only by someone who derives the data again.
+    files: ["scripts/geodata/**"],
+    rules: { "import/no-unresolved": "off" },
+  },
   { files: ["server/**"], rules: forbidImports(appCode) },
   {
     files: ["core/**"],
