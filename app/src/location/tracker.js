@@ -1,5 +1,3 @@
-import { AppState } from "react-native";
-
 import { createLogger } from "~/lib/logger";
 import { canLocate, locationAccess } from "~/permissions/accessStore";
 import { recheckLocationAccess } from "~/permissions/locationAccess";
@@ -71,13 +69,12 @@ export function setDemand(name, on) {
   if (on === demands.has(name)) return queue;
   if (on) demands.add(name);
   else demands.delete(name);
-  if (name !== "screen") demandsKnown = true;
-  const settled = settle();
-  if (on) settled.then(offerLastKnown).catch(() => {});
-  return settled;
+  if (!on && name !== "screen") demandsKnown = true;
+  settle();
+  return on ? enqueue(offerLastKnown) : queue;
 }
 
-/** Registers with the system again, which mends a delivery that has frozen. */
+/** On return to the app: registering again mends a delivery that has frozen. */
 export function recheckTracker() {
   enqueue(recheckLocationAccess);
   return settle({ afresh: true });
@@ -91,7 +88,4 @@ export function stopTaskIfUnneeded() {
 
 locationAccess.subscribe((_access, before) => {
   if (before.foreground !== "unknown") settle({ afresh: true });
-});
-AppState.addEventListener("change", (state) => {
-  if (state === "active") recheckTracker();
 });

@@ -1,0 +1,3 @@
+import { hardware } from "./hardware";
+
+export const getBatteryLevelAsync = async () => hardware.batteryLevel;

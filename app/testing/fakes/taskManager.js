@@ -1,0 +1,5 @@
+import { hardware } from "./hardware";
+
+export function defineTask(name, executor) {
+  hardware.definedTasks.set(name, executor);
+}
