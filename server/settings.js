@@ -124,19 +124,33 @@ function proxies(text) {
   if (ON.test(text)) return PROXY_RANGE_NAMES;
   if (OFF.test(text)) return false;
   const ranges = listed(text);
-  const wrong = ranges.find(
-    (range) =>
-      !PROXY_RANGE_NAMES.includes(range) && !isIP(range.replace(/\/\d+$/, "")),
-  );
+  const wrong = ranges.find((range) => !isAddressRange(range));
   if (!wrong) return ranges;
   throw new Error(`"${wrong}" is not 1, an IP address or a CIDR range`);
+}
+
+function isAddressRange(text) {
+  const [address, bits] = text.split("/");
+  const width = { 4: 32, 6: 128 }[isIP(address)];
+  if (!width) return PROXY_RANGE_NAMES.includes(text);
+  return bits === undefined || (bits >= 1 && bits <= width);
 }
 
 function rescueBodiesFile(file) {
   try {
     const decoder = new TextDecoder("utf-8", { fatal: true });
-    return readRescueBodies(JSON.parse(decoder.decode(readFileSync(file))));
+    return readRescueBodies(parseJson(decoder.decode(readFileSync(file))));
   } catch (error) {
     throw new Error(`${file}: ${error.message}`);
+  }
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch ({ message }) {
+    const lineAt = (_, at) => `on line ${text.slice(0, at).split("\n").length}`;
+    const cause = message.replace(/in JSON at position (\d+).*/, lineAt);
+    throw new Error(`not valid JSON: ${cause}`);
   }
 }

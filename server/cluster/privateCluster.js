@@ -9,7 +9,7 @@ import { openPostgresTools } from "./postgresTools.js";
 const PORT = "5432"; // Only names the socket file: nothing listens on the network.
 const SOCKET_DIR_MAX_BYTES = 85; // A socket's whole path must fit in 103.
 const LOG_FILE = "server.log";
-const START_TRIES = 10;
+const START_TRIES = 30;
 const READY_WITHIN_MS = 120_000;
 const POLL_MS = 250;
 const SERVER_OPTIONS = [
