@@ -27,6 +27,12 @@ export const formatDateTime = formatter(Intl.DateTimeFormat, {
   ...TIME,
 });
 
+const pad = (count) => String(count).padStart(2, "0");
+
+/** The YYYY-MM-DD day that a Date falls on here, which may not be its day in UTC. */
+export const dayOf = (date) =>
+  `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+
 /** A YYYY-MM-DD day, which belongs to no time zone. */
 export const formatDay = (day) => day.split("-").reverse().join("/");
 
@@ -46,7 +52,6 @@ export function formatElapsed(ms) {
   const hours = Math.floor(elapsed / HOUR);
   const minutes = Math.floor((elapsed % HOUR) / MINUTE);
   const seconds = Math.floor((elapsed % MINUTE) / SECOND);
-  const pad = (count) => String(count).padStart(2, "0");
   return hours
     ? `${hours}:${pad(minutes)}:${pad(seconds)}`
     : `${minutes}:${pad(seconds)}`;

@@ -1,0 +1,35 @@
+import { isLowAccuracy } from "@mountain-rescue/core/geo/position";
+import { SECOND } from "@mountain-rescue/core/time";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+
+import { setDemand } from "~/location/tracker";
+
+import useLastFix from "./useLastFix";
+import useNow from "./useNow";
+
+const GIVE_UP_AFTER_MS = 60 * SECOND;
+
+// One screen gains the focus before, or after, another loses it.
+let watchers = 0;
+
+/** The newest fix and how far to trust it. Listens while the screen has the focus. */
+export default function useFix() {
+  const now = useNow();
+  const { fix, ageMs, isStale } = useLastFix();
+  const [listeningSince, setListeningSince] = useState(now);
+
+  useFocusEffect(
+    useCallback(() => {
+      setListeningSince(Date.now());
+      setDemand("screen", ++watchers > 0);
+      return () => setDemand("screen", --watchers > 0);
+    }, []),
+  );
+
+  let quality = "none";
+  if (fix && !isStale) quality = isLowAccuracy(fix.accuracyM) ? "weak" : "fix";
+  const gaveUp = quality !== "fix" && now - listeningSince >= GIVE_UP_AFTER_MS;
+
+  return { fix, quality, isStale, ageMs, gaveUp };
+}

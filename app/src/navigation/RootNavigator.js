@@ -1,0 +1,16 @@
+import { useSession } from "~/stores";
+
+import ConsoleNavigator from "./ConsoleNavigator";
+import SignInNavigator from "./SignInNavigator";
+
+/**
+ * Each audience has a navigator of its own. Signing in therefore leaves the
+ * address alone, and a link opened while signed out is followed afterwards.
+ */
+export default function RootNavigator({ UserNavigator }) {
+  const phase = useSession((session) => session.phase);
+  const role = useSession((session) => session.user?.role);
+
+  if (phase !== "signedIn") return <SignInNavigator />;
+  return role === "operator" ? <ConsoleNavigator /> : <UserNavigator />;
+}
