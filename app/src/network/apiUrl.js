@@ -1,0 +1,1 @@
+export default process.env.EXPO_PUBLIC_API_URL;
