@@ -6,10 +6,11 @@ const APP_ID = "org.mountainrescue.app";
 const BLUE = "#1864ab";
 const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
-// Xcode and Gradle make a release's bundle with `expo export:embed`. Both
-// systems block plain http there, so such a build could never send an alarm.
+// These commands put the bundle inside an app; Xcode and Gradle run the first.
+// A release cannot use plain http, so it could never send an alarm over it.
+const BUILD_COMMANDS = ["export:embed", "run:ios", "run:android"];
 const isReleaseBuild =
-  process.argv.includes("export:embed") &&
+  process.argv.some((word) => BUILD_COMMANDS.includes(word)) &&
   process.env.NODE_ENV === "production";
 if (isReleaseBuild && !/^https:\/\/\S/.test(process.env.EXPO_PUBLIC_API_URL)) {
   throw new Error(
