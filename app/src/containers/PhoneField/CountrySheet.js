@@ -19,6 +19,7 @@ export default function CountrySheet({ onSelect, onClose }) {
 
   const renderItem = ({ item: country }) => (
     <Touchable
+      accessibilityRole="button"
       style={styles.row}
       onPress={() => {
         onSelect(country);

@@ -1,6 +1,13 @@
 import { SECOND } from "@mountain-rescue/core/time";
-import { useEffect, useState } from "react";
-import { Animated, Easing, StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
 import Text from "~/components/Text";
@@ -19,24 +26,20 @@ const RING = {
   strokeWidth: STROKE,
 };
 
-// Animated adds `collapsable`, which an SVG element in a browser does not take.
-const Arc = Animated.createAnimatedComponent(({ collapsable, ...props }) => (
-  <Circle {...props} />
-));
+const FILLING = {
+  duration: HOLD_SECONDS * SECOND,
+  easing: Easing.linear,
+  // Skipping this motion would show a full ring before anything is sent.
+  reduceMotion: ReduceMotion.Never,
+};
+
+const Arc = Animated.createAnimatedComponent(Circle);
 
 /** Fills as the hold goes on. Mount it when the hold begins. */
 export default function HoldRing({ secondsLeft, color }) {
-  const [gap] = useState(() => new Animated.Value(LENGTH));
-  useEffect(() => {
-    const filling = Animated.timing(gap, {
-      toValue: 0,
-      duration: HOLD_SECONDS * SECOND,
-      easing: Easing.linear,
-      useNativeDriver: false,
-    });
-    filling.start();
-    return filling.stop;
-  }, [gap]);
+  const gap = useSharedValue(LENGTH);
+  const arc = useAnimatedProps(() => ({ strokeDashoffset: gap.get() }));
+  useEffect(() => gap.set(withTiming(0, FILLING)), [gap]);
 
   return (
     <View style={styles.ring}>
@@ -46,7 +49,7 @@ export default function HoldRing({ secondsLeft, color }) {
           {...RING}
           stroke={color}
           strokeDasharray={LENGTH}
-          strokeDashoffset={gap}
+          animatedProps={arc}
         />
       </Svg>
       <Text variant="display" style={{ color }} maxFontSizeMultiplier={1.3}>

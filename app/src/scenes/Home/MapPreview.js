@@ -40,7 +40,11 @@ export default function MapPreview({ onPress }) {
         accessibilityLabel={t("map")}
         style={styles.map}
       />
-      <Touchable onPress={onPress} style={styles.caption}>
+      <Touchable
+        accessibilityRole="button"
+        onPress={onPress}
+        style={styles.caption}
+      >
         <Text
           variant="label"
           tone={isStale || needsAccess ? "warning" : "text"}

@@ -1,0 +1,49 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+
+import { PHONE, TABLET } from "./openApp.js";
+
+/** Context options for each look that every screen is checked in. */
+export const LOOKS = {
+  "phone-light-en": { viewport: PHONE, colorScheme: "light" },
+  "small-dark-it": {
+    viewport: { width: 320, height: 568 },
+    colorScheme: "dark",
+    locale: "it-IT",
+  },
+  "tablet-light-en": { viewport: TABLET, colorScheme: "light" },
+};
+
+/** Fails on a serious axe fault or on text cut off. SCREENSHOTS_DIR keeps a picture. */
+export async function checkScreen(page, look, name) {
+  if (process.env.SCREENSHOTS_DIR) {
+    await page.screenshot({
+      path: `${process.env.SCREENSHOTS_DIR}/${look}/${name}.png`,
+    });
+  }
+  // Legacy mode runs in the page itself, and spares axe a second one.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft(serious, `axe on ${name}`).toEqual([]);
+  expect
+    .soft(await page.evaluate(findCutText), `text cut off on ${name}`)
+    .toEqual([]);
+}
+
+function findCutText() {
+  const { document, innerWidth } = globalThis;
+  return [...document.querySelectorAll("[dir=auto]")]
+    .filter(
+      (text) => !text.closest("[aria-hidden=true]") && text.checkVisibility(),
+    )
+    .filter(
+      (text) =>
+        text.getBoundingClientRect().right > innerWidth + 1 ||
+        text.scrollWidth > text.clientWidth + 1,
+    )
+    .map((text) => text.textContent);
+}
