@@ -11,6 +11,7 @@ jest.mock("expo-notifications", () => require("./fakes/notifications"));
 jest.mock("expo-secure-store", () => require("./fakes/secureStore"));
 jest.mock("expo-sharing", () => require("./fakes/sharing"));
 jest.mock("expo-sms", () => require("./fakes/sms"));
+jest.mock("expo-sqlite", () => require("./fakes/sqlite"));
 jest.mock("expo-task-manager", () => require("./fakes/taskManager"));
 jest.mock("react-native-maps", () => require("./fakes/maps"));
 jest.mock("react-native/Libraries/AppState/AppState", () =>

@@ -16,9 +16,10 @@ export async function setNotificationChannelAsync(id, channel) {
 }
 
 export async function getPermissionsAsync() {
-  const status =
-    hardware.notifications === "refused" ? "denied" : hardware.notifications;
-  return { status, granted: status === "granted" };
+  return {
+    granted: hardware.notifications === "granted",
+    canAskAgain: hardware.notifications !== "refused",
+  };
 }
 
 export async function requestPermissionsAsync() {

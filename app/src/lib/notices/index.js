@@ -27,6 +27,12 @@ const openChannel = () =>
     vibrationPattern: VIBRATION_MS,
   });
 
+// Not by `status`: Android 13 says "denied" before it has ever asked.
+export async function canAskToNotify() {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return !granted && canAskAgain;
+}
+
 /** Shows the system's prompt, unless it was already answered for good. */
 export const askToNotify = () =>
   openChannel()
