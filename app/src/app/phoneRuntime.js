@@ -21,9 +21,6 @@ export const engine = createEngine({
   device: { setDemand, batteryPct, language: deviceLanguage, notify },
 });
 
-onFixes(async (fixes) => {
-  await engine.acceptFixes(fixes);
-  await engine.pump("task");
-});
+onFixes(engine.acceptFixes);
 
 engine.start();

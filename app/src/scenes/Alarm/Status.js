@@ -1,3 +1,4 @@
+import { isOpen } from "@mountain-rescue/core/alarm/status";
 import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
@@ -10,6 +11,7 @@ import { useStayAwake } from "~/lib/keep-awake";
 import CancelButton from "./CancelButton";
 import Headline from "./Headline";
 import OpenAdvice from "./OpenAdvice";
+import OutOfTouch from "./OutOfTouch";
 import TextContactButton from "./TextContactButton";
 import Timeline from "./Timeline";
 import Whereabouts from "./Whereabouts";
@@ -59,6 +61,10 @@ export default function Status({ current, onSendAgain, onDone }) {
       {current.untaken && (
         <Banner tone="danger" title={t("untaken")} testID="alarm-untaken" />
       )}
+      {isUnsent && isOpen(current.status) && (
+        <Banner message={t("earlierStands")} />
+      )}
+      {phase === "open" && <OutOfTouch checkedAt={current.checkedAt} />}
       {isUnheard && (
         <Button
           icon="phone"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import BigButton from "~/components/BigButton";
 import Screen from "~/components/Screen";
+import NoticesOffer from "~/containers/LocationGate/NoticesOffer";
 import alarmHeadline from "~/i18n/alarmHeadline";
 import { useAlarm, useRecorder } from "~/stores";
 
@@ -44,6 +45,7 @@ export default function Home({ navigation }) {
           testID="home-alarm"
         />
       </View>
+      <NoticesOffer />
       <MapPreview onPress={() => navigation.navigate("Position")} />
     </Screen>
   );

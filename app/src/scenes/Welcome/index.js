@@ -17,10 +17,11 @@ import PhoneStep from "./PhoneStep";
 export default function Welcome({ navigation }) {
   const { t } = useTranslation("signIn");
   const { isPhone } = useServices();
-  const { phase, signedOutReason } = useSession();
+  const { phase, unreadable, signedOutReason } = useSession();
   const [sentTo, setSentTo] = useState(null);
 
-  if (phase === "loading") return <Loader />;
+  // A keychain that stays unreadable must not keep anyone from signing in again.
+  if (phase === "loading" && !unreadable) return <Loader />;
   return (
     <Screen testID="welcome">
       {signedOutReason && (

@@ -1,0 +1,121 @@
+import { MINUTE } from "@mountain-rescue/core/time";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+
+import { phone } from "../../../testing/phone";
+import { renderApp } from "../../../testing/renderApp";
+
+const fixAt = (lat, lon, ageMs = 0) => ({
+  lat,
+  lon,
+  accuracyM: 8,
+  altitudeM: null,
+  timestamp: Date.now() - ageMs,
+});
+const alarmIn = (phase, status = "pending") => ({
+  phase,
+  status,
+  attempts: 3,
+  checkedAt: Date.now(),
+  details: { called112: true, tags: [], peopleCount: 1 },
+  timeline: [{ status, at: Date.now() }],
+});
+const press = async (testID) =>
+  fireEvent.press(await screen.findByTestId(testID));
+
+function open(state) {
+  const alarm = Object.fromEntries(
+    ["holdBegan", "holdReleased", "press", "retry", "cancel"].map((name) => [
+      name,
+      jest.fn(),
+    ]),
+  );
+  renderApp({ fix: fixAt(46.4983, 11.8106), ...state, services: { alarm } });
+  return alarm;
+}
+
+async function openStep2(state) {
+  const alarm = open(state);
+  await press("home-alarm");
+  await press("alarm-called-yes");
+  return alarm;
+}
+
+const hold = (...states) =>
+  act(async () =>
+    fireGestureHandler(
+      getByGestureTestId("alarm-hold"),
+      states.map((state) => ({ state })),
+    ),
+  );
+
+test("a five-second hold sends what was ticked", async () => {
+  const alarm = await openStep2();
+  await press("alarm-tag-injured");
+  await press("alarm-people-more");
+  expect(getByGestureTestId("alarm-hold").config.minDurationMs).toBe(5000);
+  await hold(State.BEGAN, State.ACTIVE, State.END);
+  expect(alarm.holdBegan).toHaveBeenCalled();
+  expect(alarm.press.mock.calls).toEqual([
+    [{ called112: true, tags: ["injured"], peopleCount: 2 }],
+  ]);
+});
+
+test("a screen reader sends without holding, after a question", async () => {
+  const alarm = await openStep2();
+  fireEvent(await screen.findByTestId("alarm-hold"), "accessibilityAction", {
+    nativeEvent: { actionName: "activate" },
+  });
+  expect(alarm.press).not.toHaveBeenCalled();
+  await press("dialog-confirm");
+  expect(alarm.press).toHaveBeenCalledTimes(1);
+});
+
+test("Call 112 now opens the dialler and does not count as a call", async () => {
+  open();
+  await press("home-alarm");
+  await press("alarm-call-112");
+  expect(await screen.findByTestId("alarm-got-through")).not.toBeChecked();
+  expect(phone.opened).toEqual(["tel:112"]);
+});
+
+test("San Marino is abroad, and an old position shows its age", async () => {
+  await openStep2({ fix: fixAt(43.9356, 12.4473, 40.5 * MINUTE) });
+  expect(await screen.findByText("You are outside Italy")).toBeOnTheScreen();
+  expect(screen.getByText("Last known position, 40 min ago")).toBeOnTheScreen();
+});
+
+test("an unsent alarm opens at once, keeps the screen on and offers an SMS", async () => {
+  open({ alarm: alarmIn("retrying") });
+  expect(await screen.findByTestId("alarm-status")).toHaveTextContent(
+    "Not sent – no data coverage, keep calling 112",
+  );
+  await press("alarm-sms");
+  expect(JSON.stringify(phone.texts)).toMatch(
+    /\+390461123456.*46\.49830, 11\.81060/,
+  );
+  expect(phone.wakeLocks.size).toBe(1);
+});
+
+test("an open alarm shows without location permission, and Cancel asks first", async () => {
+  phone.foreground = "refused";
+  const alarm = open({ alarm: alarmIn("open", "acknowledged") });
+  await press("alarm-cancel");
+  expect(alarm.cancel).not.toHaveBeenCalled();
+  await press("dialog-confirm");
+  expect(alarm.cancel).toHaveBeenCalledTimes(1);
+});
+
+test("a status that the server has not confirmed lately says so", async () => {
+  open({
+    alarm: {
+      ...alarmIn("open", "received"),
+      checkedAt: Date.now() - 5.5 * MINUTE,
+    },
+  });
+  expect(await screen.findByText(/Last news: 5 min ago/)).toBeOnTheScreen();
+});

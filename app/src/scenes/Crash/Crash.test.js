@@ -1,0 +1,16 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { phone } from "../../../testing/phone";
+import { renderApp } from "../../../testing/renderApp";
+
+test("a crashed app still shows the position and calls 112", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const fix = { lat: 46.5, lon: 11.8, accuracyM: 5, timestamp: Date.now() };
+  // An alarm with no timeline makes its screen throw.
+  renderApp({ fix, alarm: { phase: "open", status: "sent" } });
+
+  expect(await screen.findByText("The app has stopped")).toBeOnTheScreen();
+  expect(screen.getByText("46.50000, 11.80000")).toBeOnTheScreen();
+  fireEvent.press(screen.getByTestId("call-112"));
+  expect(phone.opened).toEqual(["tel:112"]);
+});
