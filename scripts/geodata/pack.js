@@ -16,7 +16,7 @@ export const boxOf = (line) =>
       Math.max(east, lon),
       Math.max(north, lat),
     ],
-    [180, 90, -180, -90],
+    [Infinity, Infinity, -Infinity, -Infinity],
   );
 
 /** Drops the vertices of a GeoJSON line that move it by less than the tolerance. */
