@@ -1,0 +1,45 @@
+// SVG cannot measure text before drawing it; this is Open Sans's usual width.
+export const textWidth = (text, fontSize) => text.length * fontSize * 0.56;
+
+const overlap = (a, b) =>
+  a.x < b.x + b.width &&
+  b.x < a.x + a.width &&
+  a.y < b.y + b.height &&
+  b.y < a.y + a.height;
+
+/** Hands out the room on a map, so that no label covers another or is cut off. */
+export function createLabelSpace(view, covered) {
+  const taken = [...covered];
+  const isFree = (rect) =>
+    view.shows(rect) &&
+    view.shows({ x: rect.x + rect.width, y: rect.y + rect.height }) &&
+    !taken.some((other) => overlap(rect, other));
+
+  return {
+    isFree,
+    reserve: (rect) => taken.push(rect),
+
+    /** Takes the first of some rectangles that is free, if any is. */
+    take(rects) {
+      const rect = rects.find(isFree);
+      if (rect) taken.push(rect);
+      return rect;
+    },
+  };
+}
+
+/** Where a label could go, best first: right, left, below and above a point. */
+export const spotsAround = ({ x, y }, { width, height }, gap) =>
+  [
+    { x: x + gap, y: y - height / 2, align: "start" },
+    { x: x - gap - width, y: y - height / 2, align: "end" },
+    { x: x - width / 2, y: y + gap, align: "middle" },
+    { x: x - width / 2, y: y - gap - height, align: "middle" },
+  ].map((spot) => ({ ...spot, width, height }));
+
+export const squareAround = ({ x, y }, reach) => ({
+  x: x - reach,
+  y: y - reach,
+  width: 2 * reach,
+  height: 2 * reach,
+});
