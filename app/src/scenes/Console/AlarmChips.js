@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import Chip from "~/components/Chip";
+import { formatAgo } from "~/i18n/format";
+
+import { arrivedLate, detailsOf, doubtsOf } from "./describe";
+import useServerNow from "./useServerNow";
+
+function PressedChip({ at }) {
+  const { t } = useTranslation("console");
+  const ago = formatAgo(useServerNow() - Date.parse(at));
+  return (
+    <Chip icon="timer-sand" tone="warning" label={t("pressedAgo", { ago })} />
+  );
+}
+
+export default function AlarmChips({ alarm }) {
+  return (
+    <>
+      {[...detailsOf(alarm), ...doubtsOf(alarm)].map((chip) => (
+        <Chip key={chip.label} {...chip} />
+      ))}
+      {arrivedLate(alarm) && <PressedChip at={alarm.pressedAt} />}
+    </>
+  );
+}

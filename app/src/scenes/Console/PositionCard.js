@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+
+import Card from "~/components/Card";
+import FactRow from "~/components/FactRow";
+import useNearestPlace from "~/geodata/useNearestPlace";
+import useCopy from "~/hooks/useCopy";
+import { formatMetres } from "~/i18n/format";
+
+import AgeRow from "./AgeRow";
+import coordinateForms from "./coordinateForms";
+import { accuracyOf } from "./describe";
+
+const ICONS = {
+  decimal: "crosshairs-gps",
+  dms: "compass-outline",
+  ddm: "helicopter",
+  mgrs: "grid",
+};
+
+export default function PositionCard({ title, position }) {
+  const { t } = useTranslation("console");
+  const copy = useCopy();
+  const place = useNearestPlace(position);
+  return (
+    <Card title={title} testID="case-position">
+      {place && (
+        <FactRow
+          icon="home-map-marker"
+          label={t("facts.place")}
+          value={place}
+          testID="case-place"
+        />
+      )}
+      {coordinateForms(position).map(([form, text]) => (
+        <FactRow
+          key={form}
+          icon={ICONS[form]}
+          label={t(`forms.${form}`)}
+          value={text}
+          onPress={() => copy(text)}
+          accessibilityHint={t("copyHint")}
+          testID={`coordinates-${form}`}
+        />
+      ))}
+      <FactRow
+        icon="map-marker-radius"
+        label={t("facts.accuracy")}
+        value={accuracyOf(position)}
+      />
+      {position.altitudeM != null && (
+        <FactRow
+          icon="image-filter-hdr"
+          label={t("facts.altitude")}
+          value={formatMetres(position.altitudeM)}
+        />
+      )}
+      <AgeRow
+        icon="clock-outline"
+        label={t("facts.taken")}
+        at={position.timestamp}
+        testID="case-position-age"
+      />
+    </Card>
+  );
+}

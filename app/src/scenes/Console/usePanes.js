@@ -1,0 +1,14 @@
+import { useWindowDimensions } from "react-native";
+
+const QUEUE_BESIDE_FROM = 760;
+const TWO_COLUMNS_FROM = 1160;
+
+/** What fits: the queue beside the case, and the case in two columns. */
+export default function usePanes() {
+  const { width } = useWindowDimensions();
+  return {
+    isQueueBeside: width >= QUEUE_BESIDE_FROM,
+    hasTwoColumns: width >= TWO_COLUMNS_FROM,
+    queueWidth: width >= TWO_COLUMNS_FROM ? 380 : 320,
+  };
+}
