@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+
+import {
+  alarm,
+  press as pressSchema,
+} from "@mountain-rescue/core/schemas/alarms";
+
+import { withUserLocked } from "../../accounts/users.js";
+import { cancelPress } from "../cancelPress.js";
+import { cancelled, pressedAgain, raised, repeated } from "../changes.js";
+import { lookUpPress } from "../findAlarms.js";
+import { forUser } from "../present.js";
+import { readPress } from "../readPress.js";
+import { saveAlarm } from "../saveAlarm.js";
+
+async function storeRepeat(connection, known, body, now) {
+  // A copy that the network held back says the press was later than it was. Its
+  // position is older by as much, and must not pass for the latest.
+  const { pressedAt, statesItsAge } = readPress(body, now);
+  const delayMs =
+    statesItsAge && known.pressedAt
+      ? Math.max(0, pressedAt - known.pressedAt)
+      : 0;
+  const changed = repeated(known.alarm, readPress(body, now - delayMs), now);
+  return changed === known.alarm ? changed : saveAlarm(connection, changed);
+}
+
+async function store(connection, userId, body, now) {
+  const press = readPress(body, now);
+  let known = await lookUpPress(connection, userId, press.id);
+  if (known.alarm) return storeRepeat(connection, known, body, now);
+
+  for (const id of press.replaces)
+    await cancelPress(connection, userId, id, now);
+  if (press.replaces.length > 0)
+    known = await lookUpPress(connection, userId, press.id);
+
+  if (known.open && !known.cancelledEarly) {
+    return saveAlarm(connection, pressedAgain(known.open, press, now), press);
+  }
+  const fresh = raised(
+    known.foreign ? randomUUID() : press.id,
+    userId,
+    press,
+    now,
+  );
+  return saveAlarm(
+    connection,
+    known.cancelledEarly ? cancelled(fresh, now) : fresh,
+    press,
+  );
+}
+
+export default {
+  method: "POST",
+  url: "/alarms",
+  config: { access: "device", urgent: true },
+  schema: {
+    summary: "Raise an alarm",
+    body: pressSchema,
+    response: { 200: alarm },
+  },
+  // The schema documents the body and refuses none: readPress keeps what it can use.
+  attachValidation: true,
+  async handler({ body, db, server, session }) {
+    const stored = await withUserLocked(
+      db,
+      session.userId,
+      (connection, user) =>
+        store(connection, user.id, body, server.clock.now()),
+    );
+    return forUser(stored, server.clock.now());
+  },
+};
