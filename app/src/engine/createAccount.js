@@ -9,7 +9,7 @@ import { createUploader } from "./routes/createUploader.js";
 import { createDocuments } from "./storage/documents.js";
 import { waitAtMost } from "./support/timer.js";
 
-const LOAD_GRACE_MS = 3 * SECOND;
+const LOAD_GRACE_MS = 10 * SECOND;
 
 /**
  * All that belongs to one sign-in. `close()` aborts the signal that every part
@@ -36,6 +36,7 @@ export function createAccount({ lastFix, ...given }) {
   const routes = createRouteList({ ...parts, store, uploader });
   const alarm = createAlarmSender({ ...parts, onChange: coordinate });
   let isLoaded = false;
+  let hasDemanded = false;
 
   function coordinate() {
     if (signal.aborted) return;
@@ -49,7 +50,8 @@ export function createAccount({ lastFix, ...given }) {
     };
     // Android cannot restart the task from the background, so nothing is
     // switched off before it is known what the last run left to do.
-    if (isLoaded || demands.alarm) onDemands(demands);
+    hasDemanded ||= isLoaded || demands.alarm;
+    if (hasDemanded) onDemands(demands);
   }
 
   async function load() {

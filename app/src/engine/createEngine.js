@@ -121,10 +121,7 @@ export function createEngine({ openDatabase, ...given }) {
 
     /** Stores the fixes, then pumps, so that a background task that awaits this has done both. */
     async acceptFixes(given) {
-      const fixes = [...given].sort((a, b) => a.timestamp - b.timestamp);
-      // Read first, so that a clock just set does not shift these fixes as well.
-      clock.now();
-      lastFix.offer(fixes);
+      const fixes = lastFix.accept(given);
       await (starting ??= begin());
       await account?.acceptFixes(fixes);
       await pump("task");

@@ -1,5 +1,6 @@
 import { FRESH_FIX_MS, chooseFix } from "@mountain-rescue/core/alarm/chooseFix";
 
+import { createFixAligner } from "./support/fixAligner.js";
 import { createObservable } from "./support/observable.js";
 
 const DOCUMENT = "lastFix";
@@ -7,6 +8,7 @@ const DOCUMENT = "lastFix";
 /** The newest fix. It is known while signed out too, to be read to 112. */
 export function createFixes(clock) {
   const [observable, update] = createObservable({ latest: null });
+  const align = createFixAligner();
   const latest = () => observable.getState().latest;
   const offer = (fixes) => update({ latest: chooseFix([latest(), ...fixes]) });
 
@@ -17,7 +19,13 @@ export function createFixes(clock) {
 
   return {
     observable,
-    offer,
+
+    /** Gives the fixes back oldest first, on the phone's clock. */
+    accept(given) {
+      const fixes = align(given, clock.now());
+      offer(fixes);
+      return fixes;
+    },
 
     /** Restores the account's last known fix, and stores each new one until `signal` aborts. */
     async keepIn(documents, signal) {

@@ -61,7 +61,8 @@ export function createAlarmSender(parts) {
     connection.socket.on("close", lane.pump),
     connection.socket.on("alarm:status", ({ id, version }) => {
       const { alarm } = store.getState();
-      if (!isLoaded || (alarm?.id === id && version <= alarm.version)) return;
+      const isOld = alarm?.id === id && version <= alarm.version;
+      if (isOld || !(isLoaded || alarm)) return;
       lane.wantCheck();
       lane.pump();
     }),
@@ -87,6 +88,7 @@ export function createAlarmSender(parts) {
     },
 
     async load() {
+      readBattery();
       await store.load();
       isLoaded = true;
       lane.wantCheck();
@@ -113,7 +115,8 @@ export function createAlarmSender(parts) {
 
     needsTheLink() {
       const { press } = store.getState();
-      return lane.isSending() || (press !== null && press.nextTryAt !== null);
+      // The five seconds of a hold let the modem's buffer empty.
+      return isHolding || lane.isSending() || press?.nextTryAt != null;
     },
 
     hasUnsent() {
