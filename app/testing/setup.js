@@ -2,6 +2,7 @@ import { configure } from "@testing-library/react-native";
 
 import { resetHardware } from "./fakes/hardware";
 
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-audio", () => require("./fakes/audio"));
 jest.mock("expo-battery", () => require("./fakes/battery"));
 jest.mock("expo-file-system", () => require("./fakes/fileSystem"));

@@ -23,11 +23,15 @@ export async function recheckLocationAccess() {
   const [servicesOn, foreground, background] = await Promise.all([
     Location.hasServicesEnabledAsync(),
     Location.getForegroundPermissionsAsync(),
-    Location.getBackgroundPermissionsAsync(),
+    // Rejects in a build without that permission, such as Expo Go.
+    Location.getBackgroundPermissionsAsync().then(
+      statusOf,
+      () => "unsupported",
+    ),
   ]);
   reportAccess({
     foreground: foregroundOf(foreground, servicesOn),
-    background: statusOf(background),
+    background,
     canAskAgain: foreground.canAskAgain,
   });
 }

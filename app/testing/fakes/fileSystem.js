@@ -2,15 +2,19 @@ import { Buffer } from "node:buffer";
 
 import { hardware } from "./hardware";
 
-export const Paths = { cache: "file:///cache" };
+export const Paths = { cache: "file:///cache", document: "file:///documents" };
 
 export class File {
   constructor(folder, name) {
     this.uri = `${folder}/${name}`;
   }
 
+  get exists() {
+    return hardware.files.has(this.uri);
+  }
+
   create({ overwrite = false } = {}) {
-    if (hardware.files.has(this.uri) && !overwrite) {
+    if (this.exists && !overwrite) {
       throw new Error("The file already exists");
     }
     hardware.files.set(this.uri, Buffer.alloc(0));

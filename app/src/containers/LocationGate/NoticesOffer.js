@@ -12,13 +12,13 @@ import useOffer from "./useOffer";
 export default function NoticesOffer() {
   const { t } = useTranslation("permissions");
   const [canAsk, setCanAsk] = useState(false);
-  const offer = useOffer("notices", canAsk);
+  const offer = useOffer("notices");
 
   useEffect(() => {
     canAskToNotify().then((answer) => answer && setCanAsk(true));
   }, []);
 
-  if (offer.state !== "due") return null;
+  if (!canAsk || !offer.isOpen) return null;
   return (
     <Banner
       testID="notices-offer"

@@ -6,7 +6,7 @@ import Text from "~/components/Text";
 import EmergencyStrip from "~/containers/EmergencyStrip";
 import { radius, useTheme } from "~/theme";
 
-/** The frame of every permission page. 112 comes first on each. */
+/** The frame of every permission page. */
 export default function Page({
   icon,
   tone = "primary",
@@ -19,7 +19,6 @@ export default function Page({
   const { tint } = useTheme().tones[tone];
   return (
     <Screen footer={actions} testID={testID}>
-      <EmergencyStrip />
       <View style={styles.head}>
         <View style={[styles.disc, { backgroundColor: tint }]}>
           <Icon name={icon} size={40} tone={tone} />
@@ -37,6 +36,7 @@ export default function Page({
         </Text>
       </View>
       {children}
+      <EmergencyStrip />
     </Screen>
   );
 }

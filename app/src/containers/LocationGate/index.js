@@ -23,10 +23,7 @@ import useOffer from "./useOffer";
 export default function LocationGate({ background = false, children }) {
   const access = useStore(locationAccess);
   const { foreground } = access;
-  const offer = useOffer(
-    "background",
-    background && access.background === "undetermined",
-  );
+  const offer = useOffer("background");
   // Switching location off must not take away a screen that is in use.
   const [isThrough, setThrough] = useState(false);
   if (canLocate(access) && !isThrough) setThrough(true);
@@ -43,8 +40,8 @@ export default function LocationGate({ background = false, children }) {
   if (foreground === "off" && !isThrough) {
     return <BlockedPage cause="off" onContinue={() => setThrough(true)} />;
   }
-  if (offer.state === "reading") return <Loader />;
-  if (offer.state === "due" && canLocate(access)) {
+  const canOffer = canLocate(access) && access.background === "undetermined";
+  if (background && canOffer && offer.isOpen) {
     return <BackgroundPage onAnswered={offer.close} />;
   }
   return (

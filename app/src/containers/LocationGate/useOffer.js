@@ -1,33 +1,26 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { createLogger } from "~/lib/logger";
-import secrets from "~/storage/secrets";
+import { hasFlag, setFlag } from "~/storage/flags";
 
 const log = createLogger("permissions");
 
 /**
- * An offer that is made until `close` records an answer. The system cannot tell
+ * An offer that is open until `close` records an answer. The system cannot tell
  * us: it never sees a "no" on our page, and iOS forgets one at each launch.
- * `state` is "reading", "due" or "none".
  */
-export default function useOffer(name, isRelevant) {
-  const key = `offer-answered.${name}`;
-  const [state, setState] = useState("reading");
-
-  useEffect(() => {
-    if (!isRelevant) return;
-    secrets.read(key).then(
-      (answered) => setState(answered ? "none" : "due"),
-      () => setState("due"),
-    );
-  }, [key, isRelevant]);
+export default function useOffer(name) {
+  const flag = `${name}-offer-answered`;
+  const [isOpen, setOpen] = useState(() => !hasFlag(flag));
 
   function close() {
-    setState("none");
-    secrets
-      .write(key, "yes")
-      .catch((error) => log.warn("The answer was not saved", { error }));
+    setOpen(false);
+    try {
+      setFlag(flag);
+    } catch (error) {
+      log.warn("The answer was not saved", { error });
+    }
   }
 
-  return { state: isRelevant ? state : "none", close };
+  return { isOpen, close };
 }

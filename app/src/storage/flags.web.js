@@ -1,0 +1,3 @@
+export const hasFlag = (name) => localStorage.getItem(name) !== null;
+
+export const setFlag = (name) => localStorage.setItem(name, "");
