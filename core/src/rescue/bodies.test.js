@@ -52,6 +52,19 @@ test("an operating body's own list keeps its numbers", () => {
   );
 });
 
+test("names are trimmed, numbers made ready to dial, and an empty one is none", () => {
+  assert.deepEqual(
+    readRescueBodies([
+      { id: "a", name: " A\u00a0", phone: "(+39)\u00a0000/00.00" },
+      { id: "b", name: "B", phone: "" },
+    ]),
+    [
+      { id: "a", name: "A", provinces: [], phone: "+390000000" },
+      { id: "b", name: "B", provinces: [] },
+    ],
+  );
+});
+
 test("the bundled list is valid, and gives no telephone numbers", () => {
   assert.deepEqual(readRescueBodies(bodies), bodies);
   assert.ok(bodies.every((body) => !body.phone));
@@ -62,6 +75,7 @@ test("an unusable list is refused with the cause", () => {
   for (const [list, cause] of [
     [{}, /a list/],
     [[], /at least one/],
+    [[{ id: "a", name: "A\u0000B" }], /on one line/],
     [[null], /body 1: expected an object/],
     [[{ id: "a", name: " " }], /"name" must be text/],
     [[{ id: "a", name: "A".repeat(201) }], /longer than 200/],

@@ -3,54 +3,64 @@ import { BODY_NAME_MAX_LENGTH, lengthOf } from "../limits.js";
 
 const PROVINCE_CODES = new Set(bundledBodies.flatMap((body) => body.provinces));
 const FIELDS = ["id", "name", "provinces", "phone"];
+const ONE_LINE = /^[^\u0000-\u001f\u007f-\u009f]+$/;
+const PHONE_PUNCTUATION = /[\s./()-]/g;
 // Short numbers such as 118 are valid here, so this is looser than an account's.
-const PHONE = /^\+?\d(?:[ .-]?\d){2,14}$/;
+const PHONE = /^\+?\d{3,15}$/;
 
 /** Checks an operating body's own list, and throws an Error that names the fault. */
 export function readRescueBodies(list) {
   if (!Array.isArray(list) || list.length === 0) {
     throw new Error("expected a list of at least one rescue body");
   }
-  return list.map((body, index) => {
-    const fault = faultOf(body, list.slice(0, index));
-    if (fault) throw new Error(`rescue body ${index + 1}: ${fault}`);
-    return { ...body, provinces: body.provinces ?? [] };
-  });
+  const bodies = [];
+  for (const entry of list) {
+    const refuse = (fault) => {
+      throw new Error(`rescue body ${bodies.length + 1}: ${fault}`);
+    };
+    bodies.push(readBody(entry, bodies, refuse));
+  }
+  return bodies;
 }
 
-function faultOf(body, earlier) {
-  if (typeof body !== "object" || body === null || Array.isArray(body)) {
-    return "expected an object with id, name and provinces";
+function readBody(entry, earlier, refuse) {
+  if (typeof entry !== "object" || entry === null || Array.isArray(entry)) {
+    refuse("expected an object with id, name and provinces");
   }
-  const unknownField = Object.keys(body).find((key) => !FIELDS.includes(key));
-  if (unknownField) {
-    return `unknown field "${unknownField}"; the fields are ${FIELDS.join(", ")}`;
-  }
-  for (const field of ["id", "name"]) {
-    const value = body[field];
-    if (typeof value !== "string" || !value.trim()) {
-      return `"${field}" must be text, and not empty`;
-    }
-    if (earlier.some((other) => other[field] === value)) {
-      return `the ${field} "${value}" is used twice`;
+  for (const key of Object.keys(entry)) {
+    if (!FIELDS.includes(key)) {
+      refuse(`unknown field "${key}"; the fields are ${FIELDS.join(", ")}`);
     }
   }
-  const { name, provinces = [], phone } = body;
-  if (lengthOf(name) > BODY_NAME_MAX_LENGTH) {
-    return `"name" is longer than ${BODY_NAME_MAX_LENGTH} characters`;
-  }
+
+  const [id, name] = ["id", "name"].map((field) => {
+    const text = typeof entry[field] === "string" ? entry[field].trim() : "";
+    if (!ONE_LINE.test(text)) refuse(`"${field}" must be text, on one line`);
+    if (lengthOf(text) > BODY_NAME_MAX_LENGTH) {
+      refuse(`"${field}" is longer than ${BODY_NAME_MAX_LENGTH} characters`);
+    }
+    if (earlier.some((other) => other[field] === text)) {
+      refuse(`the ${field} "${text}" is used twice`);
+    }
+    return text;
+  });
+
+  const provinces = entry.provinces ?? [];
   if (!Array.isArray(provinces)) {
-    return `"provinces" must be a list of codes, such as ["TN"]`;
+    refuse(`"provinces" must be a list of codes, such as ["TN"]`);
   }
-  const unknownCodes = provinces.filter((code) => !PROVINCE_CODES.has(code));
-  if (unknownCodes.length > 0) {
-    return `${JSON.stringify(unknownCodes[0])} is not a province code`;
+  for (const code of provinces) {
+    if (!PROVINCE_CODES.has(code)) {
+      refuse(`${JSON.stringify(code)} is not a province code`);
+    }
   }
-  if (
-    phone !== undefined &&
-    !(typeof phone === "string" && PHONE.test(phone))
-  ) {
-    return `"phone" must be a telephone number, in quotes`;
-  }
-  return null;
+
+  const typed = entry.phone ?? "";
+  if (typed === "") return { id, name, provinces };
+  // A JSON number would have lost a landline's leading zero.
+  const phone =
+    typeof typed === "string" ? typed.replace(PHONE_PUNCTUATION, "") : "";
+  if (!PHONE.test(phone))
+    refuse(`"phone" must be a telephone number, in quotes`);
+  return { id, name, provinces, phone };
 }
