@@ -150,7 +150,10 @@ function parseJson(text) {
     return JSON.parse(text);
   } catch ({ message }) {
     const lineAt = (_, at) => `on line ${text.slice(0, at).split("\n").length}`;
-    const cause = message.replace(/in JSON at position (\d+).*/, lineAt);
+    const cause = message
+      .replace(/in JSON at position (\d+).*/, lineAt)
+      .replace(/ is not valid JSON$/, "")
+      .replace(/\s+/g, " ");
     throw new Error(`not valid JSON: ${cause}`);
   }
 }

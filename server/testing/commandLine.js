@@ -5,6 +5,8 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
+import { createClient } from "./createClient.js";
+
 const BIN = fileURLToPath(new URL("../bin.js", import.meta.url));
 
 export const makeScratchDir = () =>
@@ -54,32 +56,21 @@ export async function startDemo(env, bin) {
   const command = startCommand(["serve", "--demo"], { PORT: "0", ...env }, bin);
   const [url, port] = await command.printed(/http:\/\/127\.0\.0\.1:(\d+)/);
 
-  const caller = (token) => async (method, route, body) => {
-    const response = await fetch(url + route, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body && { "content-type": "application/json" }),
-      },
-      body: JSON.stringify(body),
-    });
-    const reply = await response.json().catch(() => null);
-    return { status: response.status, body: reply };
-  };
+  const request = createClient(url);
 
   async function signIn(phone, code) {
     if (!code) {
-      await caller()("POST", "/auth/sms/request", { phone });
+      await request("POST", "/auth/sms/request", { phone });
       [, code] = await command.printed(
         new RegExp(`\\${phone}.*?\\b(\\d{6})\\b`),
       );
     }
-    const { body } = await caller()("POST", "/auth/sms/verify", {
+    const { body } = await request("POST", "/auth/sms/verify", {
       phone,
       code,
       deviceId: "test-device",
     });
-    return caller(body.token);
+    return createClient(url, body.token);
   }
 
   return { ...command, url, port, signIn };

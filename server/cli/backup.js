@@ -1,0 +1,72 @@
+import { execFile } from "node:child_process";
+import { rename, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { promisify } from "node:util";
+
+import { findPostgresFolders } from "../cluster/programs.js";
+import { createPool } from "../database/pool.js";
+import { readSettings } from "../settings.js";
+import { withDatabaseUrl } from "./database.js";
+import { SetupError } from "./SetupError.js";
+import { watchForStop } from "./stopSignal.js";
+
+const execute = promisify(execFile);
+
+export async function backUp(file, options) {
+  // A backup that fails must not replace the last good one.
+  const draft = `${file}.part`;
+  await attempt("No backup was made.", options, async (url) => {
+    if (await isEmpty(url)) {
+      throw new Error("The database is empty: check DATABASE_URL or DATA_DIR.");
+    }
+    try {
+      await writeFile(draft, "", { mode: 0o600 });
+      await runClient("pg_dump", url, ["--format=custom", "--file", draft]);
+      await rename(draft, file);
+    } finally {
+      await rm(draft, { force: true });
+    }
+  });
+  console.log(`Saved ${file}`);
+}
+
+export async function restore(file, options) {
+  await attempt("Nothing was restored.", options, async (url) => {
+    if (!(await isEmpty(url))) {
+      throw new Error(
+        "The database is not empty: choose a new DATABASE_URL or DATA_DIR.",
+      );
+    }
+    const args = ["--single-transaction", "--no-owner", "--no-acl", file];
+    await runClient("pg_restore", url, args);
+  });
+  console.log(`Restored ${file}`);
+}
+
+async function attempt(outcomeOnFailure, { demo }, work) {
+  const settings = readSettings(process.env, { demo });
+  watchForStop();
+  await withDatabaseUrl(settings, work).catch((error) => {
+    const cause = error.stderr?.trim() || error.message || error.code;
+    throw new SetupError(`${outcomeOnFailure} ${cause}`);
+  });
+}
+
+async function isEmpty(url) {
+  const db = createPool(url);
+  const { rows } = await db
+    .query("SELECT to_regclass('alarms') IS NULL AS empty")
+    .finally(() => db.end());
+  return rows[0].empty;
+}
+
+function runClient(program, databaseUrl, args) {
+  const [folder = ""] = findPostgresFolders();
+  // Other users of the machine can read a program's arguments.
+  const url = new URL(databaseUrl);
+  const password = decodeURIComponent(url.password) || process.env.PGPASSWORD;
+  url.password = "";
+  return execute(path.join(folder, program), ["-d", url.href, ...args], {
+    env: { ...process.env, PGPASSWORD: password },
+  });
+}
