@@ -35,11 +35,12 @@ test("check 1: a new install verifies the number, saves the profile and reaches 
 test("check 3: without location permission Alarm is blocked, with settings and 112", async ({
   openPhone,
 }) => {
-  const { page } = await openPhone({ permission: "denied" });
+  const { page, dialled } = await openPhone({ permission: "denied" });
   await page.getByTestId("home-alarm").click();
   await expect(page.getByTestId("location-blocked")).toBeVisible();
   await expect(page.getByTestId("location-settings")).toBeVisible();
-  await expect(page.getByTestId("call-112")).toBeVisible();
+  await page.getByTestId("call-112").click();
+  await expect.poll(dialled).toEqual(["tel:112"]);
 });
 
 test("check 8: a five-second hold reaches the queue and comes back as received", async ({
@@ -211,4 +212,29 @@ test("after 30 seconds with no operator the user is told to call 112", async ({
   await expect(statusOf(page)).toHaveText("Sent");
   await page.clock.fastForward(30_000);
   await expect(page.getByTestId("alarm-untaken")).toContainText("Call 112");
+});
+
+test("a finger's hold sends, and lifting it does not press Cancel", async ({
+  openPhone,
+}) => {
+  const { page, context } = await openPhone({
+    ...FAKE_CLOCK,
+    hasTouch: true,
+    isMobile: true,
+  });
+  await page.getByTestId("home-alarm").tap();
+  await page.getByTestId("alarm-called-yes").tap();
+  const { x, y, height } = await page.getByTestId("alarm-hold").boundingBox();
+  const screen = await context.newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    screen.send("Input.dispatchTouchEvent", { type, touchPoints });
+
+  await touch("touchStart", { x: x + 50, y: y + height - 30 });
+  await touch("touchMove", { x: x + 120, y: y + height - 20 });
+  await expect(page.getByTestId("alarm-hold")).toContainText("Keep holding");
+  await page.clock.fastForward(5000);
+  await expect(page.getByTestId("alarm-cancel")).toBeVisible();
+  await touch("touchEnd");
+  await expect(statusOf(page)).toHaveText("Sent");
+  await expect(page.getByTestId("dialog-confirm")).toBeHidden();
 });

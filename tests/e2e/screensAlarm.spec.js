@@ -2,7 +2,7 @@ import { MINUTE } from "@mountain-rescue/core/time";
 
 import { LOOKS, checkScreen } from "./support/checkScreen.js";
 import { expect, test } from "./support/fixtures.js";
-import { pressHold } from "./support/steps.js";
+import { holdToSend } from "./support/steps.js";
 
 for (const [look, options] of Object.entries(LOOKS)) {
   test(`sign-in and alarm screens, ${look}`, async ({ open, server }) => {
@@ -43,9 +43,7 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await moveTo({ lat: 46.4983, lon: 11.8106 });
 
     await context.setOffline(true);
-    await pressHold(page);
-    await page.clock.fastForward(5000);
-    await page.mouse.up();
+    await holdToSend(page, { fakeClock: true });
     await check("alarm-not-sent", "call-112");
     await page.clock.fastForward(11 * MINUTE);
     await check("alarm-pending", "alarm-retry");

@@ -17,11 +17,11 @@ let watchers = 0;
 export default function useFix() {
   const now = useNow();
   const { fix, ageMs, isStale } = useLastFix();
-  const [listeningSince, setListeningSince] = useState(now);
+  const [waitingSince, setWaitingSince] = useState(now);
 
   useFocusEffect(
     useCallback(() => {
-      setListeningSince(Date.now());
+      setWaitingSince(Date.now());
       setDemand("screen", ++watchers > 0);
       return () => setDemand("screen", --watchers > 0);
     }, []),
@@ -29,7 +29,10 @@ export default function useFix() {
 
   let quality = "none";
   if (fix && !isStale) quality = isLowAccuracy(fix.accuracyM) ? "weak" : "fix";
-  const gaveUp = quality !== "fix" && now - listeningSince >= GIVE_UP_AFTER_MS;
+  if (quality === "fix" && fix.timestamp > waitingSince) {
+    setWaitingSince(fix.timestamp);
+  }
+  const gaveUp = now - waitingSince >= GIVE_UP_AFTER_MS;
 
   return { fix, quality, isStale, ageMs, gaveUp };
 }

@@ -81,6 +81,7 @@ export async function openApp(
     await context.clock.install();
     await context.addInitScript(dateFixesByPageClock);
   }
+  await context.addInitScript(fakeDialler);
   await page.goto(url);
 
   return {
@@ -89,6 +90,7 @@ export async function openApp(
     faults,
     moveTo,
     setPermission,
+    dialled: () => page.evaluate(() => globalThis.dialled),
     /** Fails every API call. Unlike `context.setOffline`, it lets the page reload. */
     cutApi: () => context.route(isApiRequest, (route) => route.abort()),
     restoreApi: () => context.unroute(isApiRequest),
@@ -98,5 +100,15 @@ export async function openApp(
 function dateFixesByPageClock() {
   Object.defineProperty(globalThis.GeolocationPosition.prototype, "timestamp", {
     get: () => Date.now(),
+  });
+}
+
+/** Chromium would ask which program places calls, and block the page meanwhile. */
+function fakeDialler() {
+  globalThis.dialled = [];
+  globalThis.navigation?.addEventListener("navigate", (event) => {
+    if (!event.destination.url.startsWith("tel:")) return;
+    event.preventDefault();
+    globalThis.dialled.push(event.destination.url);
   });
 }

@@ -24,8 +24,11 @@ const alarmIn = (phase, status = "pending") => ({
   details: { called112: true, tags: [], peopleCount: 1 },
   timeline: [{ status, at: Date.now() }],
 });
-const press = async (testID) =>
-  fireEvent.press(await screen.findByTestId(testID));
+
+async function press(testID) {
+  const target = await screen.findByTestId(testID);
+  await act(async () => fireEvent.press(target));
+}
 
 function open(state) {
   const alarm = Object.fromEntries(

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import LocationGate from "~/containers/LocationGate";
 import useServices from "~/hooks/useServices";
@@ -14,16 +14,20 @@ export default function Alarm({ navigation }) {
   // What step 2 opens with, while it is open.
   const [draft, setDraft] = useState(null);
 
+  // An ended alarm has been read once the person leaves, and must not stand in
+  // the way of the next one.
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => alarm.dismiss()),
+    [navigation, alarm],
+  );
+
   // The status needs no permission: nothing may hide an alarm that is under way.
   if (current && !draft) {
     return (
       <Status
         current={current}
         onSendAgain={() => setDraft(current.details)}
-        onDone={() => {
-          navigation.goBack();
-          alarm.dismiss();
-        }}
+        onDone={navigation.goBack}
       />
     );
   }

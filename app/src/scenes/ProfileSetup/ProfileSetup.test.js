@@ -2,9 +2,6 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ANNA, renderApp } from "../../../testing/renderApp";
 
-// The system's picker is native. This one only holds the props it is given.
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
-
 test.each([
   ["just after midnight", new Date(1990, 4, 1, 0, 5)],
   ["just before midnight", new Date(1990, 4, 1, 23, 55)],
