@@ -4,6 +4,7 @@ import {
   pressAndConfirm,
   pressHold,
   raiseAlarm,
+  saveProfile,
   signIn,
 } from "./support/steps.js";
 
@@ -20,10 +21,7 @@ test("check 1: a new install verifies the number, saves the profile and reaches 
 }) => {
   const { page } = await open("/app");
   await signIn(page, server, server.newPhone());
-  await page.getByTestId("profile-first-name").fill("Anna");
-  await page.getByTestId("profile-last-name").fill("Rossi");
-  await page.getByTestId("profile-birth-date").fill("1990-05-01");
-  await page.getByTestId("profile-save").click();
+  await saveProfile(page);
 
   await expect(page.getByTestId("home-position")).toContainText("Position");
   await expect(page.getByTestId("home-track")).toContainText("Track me");

@@ -5,6 +5,7 @@ import { deviceLanguage } from "~/i18n";
 import { batteryPct } from "~/lib/battery";
 import { createLogger } from "~/lib/logger";
 import { notify } from "~/lib/notices";
+import withdrawWhenUntrue from "~/lib/notices/withdrawWhenUntrue";
 import { onFixes, setDemand } from "~/location/tracker";
 
 import { connect, newId } from "./connect";
@@ -22,5 +23,6 @@ export const engine = createEngine({
 });
 
 onFixes(engine.acceptFixes);
+withdrawWhenUntrue(engine);
 
 engine.start();
