@@ -27,6 +27,7 @@ export default [
     rules: {
       eqeqeq: ["error", "always", { null: "ignore" }],
       "import/named": "error",
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
       "react-hooks/exhaustive-deps": "error",
