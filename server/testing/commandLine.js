@@ -58,20 +58,18 @@ export async function startDemo(env, bin) {
 
   const request = createClient(url);
 
+  const codeFor = async (phone) =>
+    (await command.printed(new RegExp(`\\${phone}.*?\\b(\\d{6})\\b`)))[1];
+
   async function signIn(phone, code) {
-    if (!code) {
-      await request("POST", "/auth/sms/request", { phone });
-      [, code] = await command.printed(
-        new RegExp(`\\${phone}.*?\\b(\\d{6})\\b`),
-      );
-    }
+    if (!code) await request("POST", "/auth/sms/request", { phone });
     const { body } = await request("POST", "/auth/sms/verify", {
       phone,
-      code,
+      code: code ?? (await codeFor(phone)),
       deviceId: "test-device",
     });
     return createClient(url, body.token);
   }
 
-  return { ...command, url, port, signIn };
+  return { ...command, url, port, codeFor, signIn };
 }

@@ -10,7 +10,7 @@
   --tint: #e3ecf5;
   --bezel: #212529;
   --gap: 12px;
-  --phone-scale: 1;
+  --scale: 1;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -27,10 +27,10 @@
   }
 }
 
-/* On a short screen the phone shrinks whole, so that the app keeps a phone's size. */
+/* On a short screen both sides shrink whole, so that each keeps the room that it needs. */
 @media (max-height: 740px) {
   :root {
-    --phone-scale: 0.85;
+    --scale: 0.85;
   }
 }
 
@@ -115,7 +115,7 @@ main {
 }
 
 ol,
-#console {
+.console {
   border: 1px solid var(--divider);
   border-radius: 8px;
   background: var(--surface);
@@ -172,7 +172,7 @@ li p {
   grid-area: phone;
   box-sizing: content-box;
   position: relative;
-  width: calc(360px * var(--phone-scale));
+  width: calc(360px * var(--scale));
   max-width: calc(100vw - 48px);
   max-height: 780px;
   overflow: hidden;
@@ -180,19 +180,19 @@ li p {
   border-radius: 28px;
 }
 
-#phone {
+iframe {
   position: absolute;
-  width: calc(100% / var(--phone-scale));
-  height: calc(100% / var(--phone-scale));
+  width: calc(100% / var(--scale));
+  height: calc(100% / var(--scale));
   border: 0;
-  transform: scale(var(--phone-scale));
+  transform: scale(var(--scale));
   transform-origin: 0 0;
 }
 
-#console {
+.console {
   grid-area: console;
-  width: 100%;
-  height: 100%;
+  position: relative;
+  overflow: hidden;
 }
 
 @media (max-width: 860px) {
