@@ -125,6 +125,8 @@ export function createEngine({ openDatabase, ...given }) {
       await (starting ??= begin());
       await account?.acceptFixes(fixes);
       await pump("task");
+      // The task must not take "no demands yet" for "nothing left to do".
+      if (session.getState().unreadable) throw new Error("Keychain unreadable");
     },
 
     async hasUnsent() {

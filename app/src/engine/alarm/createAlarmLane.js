@@ -34,7 +34,8 @@ export function createAlarmLane(parts) {
     if (sharing && clock.now() >= nextReportAt(sharing, readings())) {
       store.dispatch({ type: "positionTaken", fix: readings().fix });
     }
-    const delayMs = -clock.now() + nextDeadline(store.getState(), facts());
+    const now = clock.now();
+    const delayMs = nextDeadline(store.getState(), facts()) - now;
     timer.set(signal.aborted ? Infinity : delayMs);
   }
 
@@ -94,10 +95,10 @@ export function createAlarmLane(parts) {
      * also be about to succeed. So a press is raced by a second try.
      */
     hurry() {
-      if (inFlight?.name === "raise" && !inFlight.isRaced) {
-        inFlight.isRaced = true;
-        attempt("raise", inFlight.controller);
-      } else if (!this.isSending() && nextRequest() === "raise") interrupt();
+      if (!inFlight || inFlight.isRaced || nextRequest() !== "raise") return;
+      if (inFlight.name !== "raise") return interrupt();
+      inFlight.isRaced = true;
+      attempt("raise", inFlight.controller);
     },
   };
 }

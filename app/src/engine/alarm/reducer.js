@@ -2,7 +2,12 @@ import { hasEnded, isOpen } from "@mountain-rescue/core/alarm/status";
 import { HOUR, MINUTE, SECOND } from "@mountain-rescue/core/time";
 
 import { cancelledRecord, draftRecord, recordOf } from "./record.js";
-import { beginSharing, dropDelivered, takePosition } from "./sharing.js";
+import {
+  beginSharing,
+  dropDelivered,
+  markTried,
+  takePosition,
+} from "./sharing.js";
 
 export const RETRY_EVERY_MS = 10 * SECOND;
 export const UNTAKEN_AFTER_MS = 30 * SECOND;
@@ -183,7 +188,7 @@ const HANDLERS = {
   positionTaken: on("sharing", (sharing, event, { alarm }) =>
     takePosition(sharing, event, alarm),
   ),
-  positionsTried: on("sharing", (sharing) => ({ ...sharing, sendAt: null })),
+  positionsTried: on("sharing", markTried),
   positionsAccepted: on("sharing", dropDelivered),
 
   /** Coverage or the user came back: whatever is owed is tried now. */

@@ -7,8 +7,9 @@ import { nextReportAt } from "./sharing.js";
 const NEVER = Infinity;
 
 function nextCheckAt({ alarm }, { checkWanted, checkTriedAt, socketIsOpen }) {
+  if (!isOpen(alarm?.status))
+    return checkWanted ? checkTriedAt + MINUTE : NEVER;
   if (checkWanted) return checkTriedAt + RETRY_EVERY_MS;
-  if (!isOpen(alarm?.status)) return NEVER;
   const lastAt = Math.max(alarm.checkedAt, checkTriedAt);
   return lastAt + (socketIsOpen ? MINUTE : RETRY_EVERY_MS);
 }

@@ -9,13 +9,14 @@ import { MINUTE, SECOND } from "@mountain-rescue/core/time";
 
 // What the phone that made the hold keeps, to report where it is.
 
+const QUICKEST_MS = 15 * SECOND;
 const FIRST_MINUTES_MS = 5 * MINUTE;
 const STILL_WITHIN_M = 25;
 const QUEUE_MAX = 120;
 const PACES = [
   { upToPct: 10, movingMs: 2 * MINUTE, stillMs: 5 * MINUTE },
   { upToPct: 20, movingMs: MINUTE, stillMs: 2 * MINUTE },
-  { upToPct: 100, movingMs: 15 * SECOND, stillMs: MINUTE },
+  { upToPct: 100, movingMs: QUICKEST_MS, stillMs: MINUTE },
 ];
 
 /** `fix` is the one that went with the press. */
@@ -44,7 +45,7 @@ export function nextReportAt(
   { fix, batteryPct },
 ) {
   if (takenAt - startedAt < FIRST_MINUTES_MS) {
-    return takenAt + PACES.at(-1).movingMs;
+    return takenAt + QUICKEST_MS;
   }
   const pace = PACES.find(({ upToPct }) => (batteryPct ?? 100) <= upToPct);
   return takenAt + (hasMoved(last, fix) ? pace.movingMs : pace.stillMs);
@@ -69,7 +70,7 @@ export function takePosition(sharing, { fix, at }, alarm) {
   const due = { ...sharing, takenAt: at, sendAt: at };
   if (!isNews(sharing, fix, at)) return due;
 
-  // Counting the alarm's seconds keeps clear of numbers that another phone used.
+  // Counting the alarm's seconds avoids a used number even if a write was lost.
   const secondsIn = Math.floor((at - alarm.pressedAt) / SECOND);
   const seq = Math.max(sharing.seq + 1, secondsIn);
   const isFirstFresh = !sharing.hasFresh && isFresh(fix, at);
@@ -81,6 +82,12 @@ export function takePosition(sharing, { fix, at }, alarm) {
     ...(isFirstFresh && { hasFresh: true, followUpUntil: at + FOLLOW_UP_MS }),
   };
 }
+
+/** A position that fails to go is tried again at the quickest pace, whatever the battery. */
+export const markTried = (sharing, { at }) => ({
+  ...sharing,
+  sendAt: sharing.queue.length > 0 ? at + QUICKEST_MS : null,
+});
 
 export function dropDelivered(sharing, { seqs, at }) {
   const queue = sharing.queue.filter(({ seq }) => !seqs.includes(seq));

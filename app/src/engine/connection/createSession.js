@@ -109,6 +109,7 @@ export function createSession(parts) {
 
     /** Takes effect at once, online or not. */
     async signOut() {
+      if (!current()) return;
       const { token } = current();
       const cleared = credentials.set(null);
       await api.post("/auth/sign-out", {}, { token }).catch(({ code }) => {

@@ -72,6 +72,8 @@ test("an unreadable keychain is tried again, and is not a sign-out", async () =>
   await phone.restart();
   assert.equal(phaseOf(phone), "loading");
   assert.equal(phone.session.getState().unreadable, true);
+  await assert.rejects(phone.fix());
+  assert.deepEqual(phone.demands, {});
 
   phone.faults.keychain = null;
   await phone.clock.advance(2 * SECOND);

@@ -91,7 +91,7 @@ export function createUploader(parts) {
     const mayRun = () => !link.signal.aborted && store.hasUnsynced();
     while (mayRun() && clock.now() >= dueAt) await round();
     if (!store.hasUnsynced()) update({ failed: false });
-    timer.set(mayRun() ? -clock.now() + dueAt : Infinity);
+    timer.set(mayRun() ? dueAt - clock.now() : Infinity);
   });
 
   function flush() {

@@ -1,5 +1,5 @@
 import { isUsablePosition } from "@mountain-rescue/core/geo/position";
-import { SECOND } from "@mountain-rescue/core/time";
+import { MINUTE, SECOND } from "@mountain-rescue/core/time";
 import { addPoint } from "@mountain-rescue/core/track/figures";
 import {
   ROUTE_MAX_MS,
@@ -20,8 +20,8 @@ export const capAt = ({ startedAt, aheadMs }) =>
   startedAt + ROUTE_MAX_MS - aheadMs;
 
 /** When the recording last showed life, on the phone's clock. */
-export const lastActiveAt = ({ live, aheadMs }) =>
-  Math.max(live.runningSince ?? 0, live.last?.timestamp ?? 0) - aheadMs;
+export const lastActiveAt = ({ live, startedAt, aheadMs }) =>
+  Math.max(live.runningSince ?? startedAt, live.last?.timestamp ?? 0) - aheadMs;
 
 export const started = ({ id, name }, now) =>
   newRecord({
@@ -50,13 +50,14 @@ export function paused(record, now) {
 
 export function resumed(record, now) {
   if (isRunning(record)) return record;
-  const { live, aheadMs } = record;
+  const { live } = record;
   const hasPoints = live.last?.segment === live.segment;
   const segment = live.segment + (hasPoints ? 1 : 0);
-  return withUnsent(
-    { ...record, live: { ...live, segment, runningSince: now + aheadMs } },
-    "status",
-  );
+  // The clock may have been set back while the app was closed.
+  const behindMs = lastActiveAt(record) - now;
+  const aheadMs = record.aheadMs + (behindMs > MINUTE ? behindMs : 0);
+  const running = { ...live, segment, runningSince: now + aheadMs };
+  return withUnsent({ ...record, aheadMs, live: running }, "status");
 }
 
 export const withSharing = (record, shared) =>

@@ -95,7 +95,8 @@ export async function createTestPhone({ clock, network, client = "device" }) {
     launch() {
       run = startRun(phone, { clock, network });
       phone.demands = {};
-      const parts = { ...run, newId: randomUUID, log };
+      const newId = () => (phone.lastId = randomUUID());
+      const parts = { ...run, newId, log };
       const connection = createConnection({
         ...parts,
         client,
