@@ -1,3 +1,5 @@
+import { MINUTE } from "@mountain-rescue/core/time";
+
 import { oneRow, statement } from "../database/sql.js";
 import { hash } from "./hash.js";
 import { redactorsFor } from "./redact.js";
@@ -12,14 +14,18 @@ const blankUser = statement(`
   WHERE id = $1`);
 
 // Routes are locked in the order that ingest locks them, so the two never deadlock.
-const deleteBelongings = statement(`
+const deleteBelongings = statement(
+  `
   WITH sessions AS (DELETE FROM sessions WHERE user_id = $1),
     codes AS (DELETE FROM sign_in_codes WHERE phone_hash = $2),
     presses AS (DELETE FROM alarm_presses WHERE user_id = $1),
     positions AS (
       DELETE FROM alarm_positions WHERE alarm_id IN (SELECT id FROM alarms WHERE user_id = $1))
   DELETE FROM routes
-  WHERE id IN (SELECT id FROM routes WHERE user_id = $1 ORDER BY id FOR UPDATE)`);
+  WHERE id IN (SELECT id FROM routes WHERE user_id = $1 ORDER BY id FOR UPDATE)`,
+  // Years of routes are millions of points.
+  { query_timeout: 5 * MINUTE },
+);
 
 const selectFreeText = statement(`
   SELECT e.alarm_id, e.id, e.note, e.forwarded_to, a.user_id = $1 AS own

@@ -1,45 +1,47 @@
 import { formatPhone } from "@mountain-rescue/core/account/phone";
 
 const BLANK = "[removed]";
+const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
-const escape = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
-const wholeWords = (pattern) =>
-  `(?<![\\p{L}\\p{N}])${pattern}(?![\\p{L}\\p{N}])`;
-const wordsOf = (text) =>
-  (text ?? "")
-    .normalize("NFD")
-    .replace(/\p{M}/gu, "")
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
-
-/** The words in order, whatever their accents and whatever stands between them. */
-const phrase = (words) =>
-  wholeWords(
-    words
-      .map((word) =>
-        [...word].map((letter) => `${escape(letter)}\\p{M}*`).join(""),
-      )
-      .join("[^\\p{L}\\p{N}]*"),
-  );
+const fold = (word) =>
+  word.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
+const wordsOf = (text) => (text?.match(WORD) ?? []).map(fold);
 
 /** The number in any spacing, with or without its country code. */
-function phoneNumber(e164) {
+function phonePattern(e164) {
   const [country, ...groups] = formatPhone(e164).slice(1).split(/\D+/);
-  const gap = "[\\s./()-]*";
+  const gap = "[\\s./()-]{0,3}";
   const national = [...groups.join("")].join(gap);
-  return `(?:(?:\\+|00)?${country}${gap})?(?:\\(0\\)\\s*|0)?${national}`;
+  return `(?:(?:\\+|00)?${country}${gap})?(?:\\(0\\)\\s?|0)?${national}`;
 }
 
-function birthDate(date) {
+function datePattern(date) {
   const [year, month, day] = date.split("-").map(Number);
-  return wholeWords(
-    `(?:${date}|0?${day}[./-]0?${month}[./-](?:${year}|${date.slice(2, 4)}))`,
-  );
+  return `\\b(?:${date}|0?${day}[./-]0?${month}[./-](?:${year}|${date.slice(2, 4)}))\\b`;
 }
 
-function replacer(patterns) {
-  const pattern = new RegExp(patterns.join("|"), "giu");
-  return (text) =>
-    text && text.normalize("NFD").replace(pattern, BLANK).normalize();
+/** Blanks each phrase, whatever its case and accents and whatever parts its words. */
+function blankPhrases(text, phrases) {
+  const found = [...text.matchAll(WORD)];
+  const words = found.map(([word]) => fold(word));
+  let result = "";
+  let copiedTo = 0;
+  for (let at = 0; at < words.length; at++) {
+    const phrase = phrases.find((wanted) =>
+      wanted.every((word, index) => words[at + index] === word),
+    );
+    if (!phrase) continue;
+    result += text.slice(copiedTo, found[at].index) + BLANK;
+    at += phrase.length - 1;
+    copiedTo = found[at].index + found[at][0].length;
+  }
+  return result + text.slice(copiedTo);
+}
+
+function redactor(patterns, phrases) {
+  const pattern = new RegExp(patterns.filter(Boolean).join("|"), "g");
+  const wanted = phrases.filter((words) => words.length > 0);
+  return (text) => text && blankPhrases(text, wanted).replace(pattern, BLANK);
 }
 
 /**
@@ -47,30 +49,31 @@ function replacer(patterns) {
  * the profile goes. In other people's, only what can mean nobody else.
  */
 export function redactorsFor(user) {
+  const { birthDate, emergencyContactPhone: contact } = user;
+  const phone = phonePattern(user.phone);
   const first = wordsOf(user.firstName);
   const last = wordsOf(user.lastName);
-  const medical = wordsOf(user.medicalNotes);
-  const unmistakable = [phoneNumber(user.phone)];
-  if (first.length > 0 && last.length > 0) {
-    unmistakable.push(phrase([...first, ...last]), phrase([...last, ...first]));
-  }
+  const fullNames =
+    first.length > 0 && last.length > 0
+      ? [
+          [...first, ...last],
+          [...last, ...first],
+        ]
+      : [];
   // "De" or "Di" alone would blank half of an Italian note.
   const nameParts = [...first, ...last]
     .filter((word) => word.length > 2)
     .map((word) => [word]);
-  const phrases = [medical, first, last, ...nameParts].filter(
-    (words) => words.length > 0,
-  );
 
   return {
-    inOthersCases: replacer(unmistakable),
-    inOwnCases: replacer(
+    inOthersCases: redactor([phone], fullNames),
+    inOwnCases: redactor(
       [
-        ...unmistakable,
-        user.emergencyContactPhone && phoneNumber(user.emergencyContactPhone),
-        user.birthDate && birthDate(user.birthDate),
-        ...phrases.map(phrase),
-      ].filter(Boolean),
+        phone,
+        contact && phonePattern(contact),
+        birthDate && datePattern(birthDate),
+      ],
+      [wordsOf(user.medicalNotes), ...fullNames, first, last, ...nameParts],
     ),
   };
 }

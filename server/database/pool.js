@@ -13,6 +13,7 @@ export const connectionSettings = (url) => ({
   types,
   keepAlive: true,
   connectionTimeoutMillis: 4 * SECOND,
+  lock_timeout: 7 * SECOND,
   query_timeout: 8 * SECOND,
   idle_in_transaction_session_timeout: 30 * SECOND,
 });

@@ -1,9 +1,10 @@
 let statementCount = 0;
 
 /** A prepared statement, as a function `(db, ...values)` that gives its rows. */
-export function statement(text) {
+export function statement(text, options) {
   const name = `statement${++statementCount}`;
-  return async (db, ...values) => (await db.query({ name, text, values })).rows;
+  return async (db, ...values) =>
+    (await db.query({ name, text, values, ...options })).rows;
 }
 
 /** Like `statement`, giving the first row, or null. */

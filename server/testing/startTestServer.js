@@ -62,9 +62,10 @@ export async function startTestServer({
     phone = newPhone(),
     profile,
     client = "device",
+    deviceId = randomUUID(),
   } = {}) {
     const code = await issueCode(app.db, normalizePhone(phone), clock.now());
-    const verification = { phone, code, client, deviceId: randomUUID() };
+    const verification = { phone, code, client, deviceId };
     const verified = await createClient(url)(
       "POST",
       "/auth/sms/verify",
