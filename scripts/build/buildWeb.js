@@ -23,7 +23,8 @@ export async function buildWeb() {
     );
   }
 
-  console.error("Building the web app…");
+  // Not on standard output, where `npm pack` gives the tarball's name.
+  console.error("Building the web app, which takes about a minute at first…");
   const draft = `${webDir}.new-${process.pid}`;
   try {
     await expoExport(["--platform", "web", "--output-dir", draft]);

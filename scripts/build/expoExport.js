@@ -5,13 +5,12 @@ import { ROOT, run } from "../setup/run.js";
 
 const APP_DIR = path.join(ROOT, "app");
 
-/** Bundles the app with no network. Expo's own output goes to standard error. */
+/** Bundles the app with no network. Only Expo's warnings and errors are shown. */
 export function expoExport(args, env) {
   const cli = createRequire(`${APP_DIR}/`).resolve("expo/bin/cli");
   return run(process.execPath, [cli, "export", ...args], {
     cwd: APP_DIR,
-    // `npm pack` prints the tarball's name on standard output, and builds first.
-    stdio: ["ignore", process.stderr, process.stderr],
+    stdio: ["ignore", "ignore", "inherit"],
     env: {
       ...process.env,
       CI: "1",

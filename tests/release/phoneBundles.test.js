@@ -1,16 +1,20 @@
 import assert from "node:assert/strict";
-import { readFileSync, rmSync, statSync } from "node:fs";
+import { mkdirSync, readFileSync, rmSync, statSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 
 import { expoExport } from "../../scripts/build/expoExport.js";
+import { ROOT } from "../../scripts/setup/run.js";
 import { makeScratchDir } from "../../server/testing/commandLine.js";
 
 const PLATFORMS = ["ios", "android"];
+// Metro caches the server's address with the code. No real build may find this one.
+const TMPDIR = path.join(ROOT, "node_modules/.cache/phone-bundles");
 
 test("the app bundles for iOS and Android", async (t) => {
   const folder = makeScratchDir();
   t.after(() => rmSync(folder, { recursive: true }));
+  mkdirSync(TMPDIR, { recursive: true });
   await expoExport(
     [
       ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
@@ -18,7 +22,7 @@ test("the app bundles for iOS and Android", async (t) => {
       // Hermes ships no compiler for Linux on Arm.
       ...(process.arch === "x64" ? [] : ["--no-bytecode"]),
     ],
-    { EXPO_PUBLIC_API_URL: "https://rescue.example" },
+    { EXPO_PUBLIC_API_URL: "https://rescue.example", TMPDIR },
   );
 
   const { fileMetadata } = JSON.parse(
