@@ -44,10 +44,13 @@ export default function NativeSurface({
   const palette = usePalette();
   const map = useRef(null);
   const isUserMoving = useRef(false);
+  const isWhereUserLeftIt = useRef(false);
 
   useEffect(() => {
-    if (!isUserMoving.current)
+    if (!isUserMoving.current && !isWhereUserLeftIt.current) {
       map.current.animateToRegion(toRegion(view), FOLLOW_MS);
+    }
+    isWhereUserLeftIt.current = false;
   }, [view]);
 
   // Only Google's map tells a gesture from an animation, so touches are watched too.
@@ -55,6 +58,7 @@ export default function NativeSurface({
   function settle(region, details) {
     if (!isUserMoving.current && !details?.isGesture) return;
     isUserMoving.current = false;
+    isWhereUserLeftIt.current = true;
     const worldPixels = (view.width * 360) / region.longitudeDelta;
     camera.panTo(toPosition(region));
     camera.zoomTo(Math.log2(worldPixels / worldSize(0)));
