@@ -1,7 +1,7 @@
 import { test } from "node:test";
 
 import { DAY, HOUR, MINUTE, SECOND } from "@mountain-rescue/core/time";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { openCentre } from "./support/centre.js";
 import { playHistory } from "./support/history.js";

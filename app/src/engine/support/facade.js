@@ -3,7 +3,7 @@ import { createObservable } from "./observable.js";
 /**
  * Gives `[facade, attach]`: one lasting observable with the named methods, in
  * front of a part that is replaced at each sign-in. With no part attached it
- * shows `idleState`, and its methods do nothing.
+ * shows `idleState`, and its methods, which all give promises, do nothing.
  */
 export function createFacade(idleState, methodNames) {
   const [observable, update] = createObservable(idleState);
@@ -19,7 +19,7 @@ export function createFacade(idleState, methodNames) {
 
   const methods = methodNames.map((name) => [
     name,
-    (...args) => part?.[name](...args),
+    async (...args) => part?.[name](...args),
   ]);
   return [{ ...observable, ...Object.fromEntries(methods) }, attach];
 }
