@@ -5,6 +5,15 @@ import { resetHardware } from "./fakes/hardware";
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-audio", () => require("./fakes/audio"));
 jest.mock("expo-battery", () => require("./fakes/battery"));
+jest.mock("expo-constants", () => {
+  const actual = jest.requireActual("expo-constants");
+  const expoConfig = { extra: { hasGoogleMapsKey: false } };
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig },
+  };
+});
 jest.mock("expo-file-system", () => require("./fakes/fileSystem"));
 jest.mock("expo-keep-awake", () => require("./fakes/keepAwake"));
 jest.mock("expo-location", () => require("./fakes/location"));

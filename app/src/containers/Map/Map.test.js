@@ -12,8 +12,6 @@ import "~/i18n";
 import { camera } from "../../../testing/fakes/maps";
 import Map from ".";
 
-jest.mock("expo-constants", () => ({ expoConfig: { extra: {} } }));
-
 const HERE = {
   id: "a",
   kind: "alarm",
@@ -109,6 +107,13 @@ describe("on the phone's own map", () => {
     const before = drawn();
     update({ track });
     expect(drawn().filter((line) => !before.includes(line))).toHaveLength(1);
+  });
+
+  test("a fault in the map stays in the map", async () => {
+    const errors = jest.spyOn(console, "error").mockImplementation(() => {});
+    await show({ markers: [{ ...HERE, kind: "unheard of" }] });
+    expect(screen.getByText("The map cannot be shown.")).toBeOnTheScreen();
+    errors.mockRestore();
   });
 
   test("a preview is one labelled picture, with no controls", async () => {

@@ -4,6 +4,7 @@ import { useMemo } from "react";
 import { useGazetteer } from "~/geodata/datasets";
 
 import Controls from "./Controls";
+import { ZOOM_STEP } from "./geometry/framing";
 import trackPieces from "./geometry/trackPieces";
 import { MARKER_KINDS } from "./markerKinds";
 import useCamera from "./useCamera";
@@ -37,12 +38,23 @@ export default function SizedMap({
     size,
     gazetteer: hasRealMap ? null : gazetteer,
     // Tiles are sharp only at whole zooms.
-    zoomStep: tiles ? 1 : 0.25,
+    zoomStep: tiles ? 1 : ZOOM_STEP,
   });
+
+  // A tap often moves a marker, and the map must not jump away to frame it.
+  function press(position) {
+    camera.panTo(camera.view);
+    onPress(position);
+  }
 
   return (
     <>
-      <Surface {...scene} camera={camera} tiles={tiles} onPress={onPress} />
+      <Surface
+        {...scene}
+        camera={camera}
+        tiles={tiles}
+        onPress={onPress && press}
+      />
       {interactive && <Controls camera={camera} />}
     </>
   );

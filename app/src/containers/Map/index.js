@@ -1,12 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import ErrorBoundary from "react-native-error-boundary";
+
+import Text from "~/components/Text";
+import { createLogger } from "~/lib/logger";
 
 import { usePalette } from "./palettes";
 import SizedMap from "./SizedMap";
 import useSurface from "./surfaces/useSurface";
 
 const NONE = [];
+
+const log = createLogger("map");
+const logFault = (error) =>
+  log.error("could not draw", { error: error.message });
 
 /**
  * Markers, `{id, kind, lat, lon, accuracyM?, label?}`, and a track of points on
@@ -43,13 +51,28 @@ export default function Map({
       style={[styles.map, { backgroundColor: palette.abroad }, style]}
       testID={testID}
     >
-      {size && surface.Surface && (
-        <SizedMap
-          {...{ surface, size, markers, track, interactive, onPress }}
-        />
-      )}
+      {/* A fault here must not take the Alarm button or an open case with it. */}
+      <ErrorBoundary FallbackComponent={Unavailable} onError={logFault}>
+        {size && surface.Surface && (
+          <SizedMap
+            {...{ surface, size, markers, track, interactive, onPress }}
+          />
+        )}
+      </ErrorBoundary>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ map: { overflow: "hidden" } });
+function Unavailable() {
+  const { t } = useTranslation("map");
+  return (
+    <Text variant="secondary" tone="muted" style={styles.unavailable}>
+      {t("unavailable")}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: "hidden", justifyContent: "center" },
+  unavailable: { padding: 16, textAlign: "center" },
+});

@@ -22,12 +22,12 @@ export const lightPalette = {
 
 export const darkPalette = {
   ...lightPalette,
-  italy: "#1f2923",
+  italy: "#222e27",
   abroad: "#262627",
-  sea: "#132537",
+  sea: "#14304d",
   border: "#b69bc7",
   province: "#574f63",
-  grid: "#303c35",
+  grid: "#35423a",
   ring: "#586b5e",
   name: "#eef1f5",
   detail: "#aab4bf",

@@ -5,12 +5,12 @@ import layOutLabels from "./geometry/layOutLabels";
 import { coveredByLegend } from "./Legend";
 
 /** The words of a map that we draw ourselves, laid out clear of its controls. */
-export default function useLabels({ camera, markers, focus, interactive }) {
+export default function useLabels({ camera, interactive, ...content }) {
   const gazetteer = useGazetteer();
   const { view } = camera;
   const covered = [
     ...coveredByLegend(view),
     ...(interactive ? coveredByControls(camera) : []),
   ];
-  return layOutLabels({ view, markers, focus, gazetteer, covered });
+  return layOutLabels({ ...content, view, gazetteer, covered });
 }

@@ -5,11 +5,12 @@ import { fromWorld, toWorld, worldSize } from "./view";
 
 export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 18;
+export const ZOOM_STEP = 0.25;
 
 const ITALY = [6.6, 36.6, 18.6, 47.1];
 const CLOSEST_FRAME_ZOOM = 16;
 // With only names to go by, a lone marker is framed among its neighbours.
-const NEIGHBOUR_COUNT = 4;
+const NEIGHBOUR_COUNT = 3;
 const NEIGHBOURHOOD_ZOOM = { min: 10.5, max: 14 };
 // A frame moves in steps, so that most new points do not redraw the whole map.
 const STEP_PX = 8;

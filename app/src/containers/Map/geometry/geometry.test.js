@@ -28,6 +28,7 @@ const labelsIn = (view) =>
   layOutLabels({
     view,
     markers: [PORDOI],
+    pieces: [],
     focus: PORDOI,
     gazetteer,
     covered: [],

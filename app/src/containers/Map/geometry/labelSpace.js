@@ -8,7 +8,7 @@ const overlap = (a, b) =>
   b.y < a.y + a.height;
 
 /** Hands out the room on a map, so that no label covers another or is cut off. */
-export function createLabelSpace(view, covered) {
+export function createLabelSpace(view, covered, trackSpots) {
   const taken = [...covered];
   const isFree = (rect) =>
     view.shows(rect) &&
@@ -19,9 +19,12 @@ export function createLabelSpace(view, covered) {
     isFree,
     reserve: (rect) => taken.push(rect),
 
-    /** Takes the first of some rectangles that is free, if any is. */
+    /** Takes the first free rectangle, if any: one clear of the track if it can. */
     take(rects) {
-      const rect = rects.find(isFree);
+      const free = rects.filter(isFree);
+      const rect =
+        free.find((one) => !trackSpots.some((spot) => overlap(one, spot))) ??
+        free[0];
       if (rect) taken.push(rect);
       return rect;
     },

@@ -1,5 +1,7 @@
 import { distanceM } from "@mountain-rescue/core/geo/distance";
+import { pathsIn } from "@mountain-rescue/core/geo/paths";
 
+import i18n from "~/i18n";
 import { formatDistance, formatMetres } from "~/i18n/format";
 
 import { MARKER_KINDS } from "../markerKinds";
@@ -18,6 +20,7 @@ const CANDIDATES = 150;
 const HEIGHTS_FROM_ZOOM = 11;
 // A map with fewer names than this points at the nearest ones beyond its edge.
 const ENOUGH_NAMES = 3;
+const TRACK_SAMPLES = 150;
 const POINTER_INSET = 14;
 
 /**
@@ -27,11 +30,12 @@ const POINTER_INSET = 14;
 export default function layOutLabels({
   view,
   markers,
+  pieces,
   focus,
   gazetteer,
   covered,
 }) {
-  const space = createLabelSpace(view, covered);
+  const space = createLabelSpace(view, covered, trackSpots(view, pieces));
   const tags = layOutTags(view, markers, space);
   const places = gazetteer ? layOutPlaces(view, focus, gazetteer, space) : [];
   const signposts = gazetteer
@@ -44,6 +48,18 @@ export default function layOutLabels({
       )
     : [];
   return { tags, places, signposts, degrees: layOutDegrees(view, space) };
+}
+
+// A bounded sample of the track in view, whatever its length.
+function trackSpots(view, pieces) {
+  const lines = pathsIn(pieces, view.box).flatMap((piece) => piece.lines);
+  const pointCount = lines.reduce((sum, line) => sum + line.length, 0);
+  const stride = Math.ceil(pointCount / TRACK_SAMPLES);
+  return lines.flatMap((line) =>
+    Array.from({ length: Math.ceil(line.length / stride) }, (_, i) =>
+      squareAround(view.toScreen(line[i * stride]), 3),
+    ),
+  );
 }
 
 function layOutTags(view, markers, space) {
@@ -79,7 +95,9 @@ function layOutPlaces(view, focus, gazetteer, space) {
     if (!isNearest && !space.isFree(dot)) continue;
 
     const detail =
-      isClose && place.heightM != null ? formatMetres(place.heightM) : "";
+      isClose && place.heightM != null
+        ? i18n.t("map:height", { metres: formatMetres(place.heightM) })
+        : "";
     const size = sizeOf(place.name, detail);
     const rect = space.take([
       ...spotsAround(point, size, 8),

@@ -2,7 +2,7 @@ import "leaflet/dist/leaflet.css";
 
 import { map as createMap, svgOverlay, tileLayer } from "leaflet";
 
-import { MAX_ZOOM, MIN_ZOOM } from "../geometry/framing";
+import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from "../geometry/framing";
 
 // Leaflet's tiles lie at 200, between the two.
 const SHEET_DEPTHS = { under: 100, over: 400 };
@@ -20,8 +20,7 @@ export default function createLeaflet(container, { interactive }) {
     trackResize: false,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
-    zoomSnap: 0,
-    wheelPxPerZoomLevel: 30,
+    zoomSnap: ZOOM_STEP,
     boxZoom: false,
     dragging: interactive,
     touchZoom: interactive,
