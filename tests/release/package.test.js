@@ -8,7 +8,11 @@ import { promisify } from "node:util";
 import { filesUnder } from "../../scripts/build/files.js";
 import { ROOT } from "../../scripts/setup/run.js";
 import { DEMO_HIKER_PHONE, DEMO_OPERATOR } from "../../server/demo/accounts.js";
-import { makeScratchDir, startDemo } from "../../server/testing/commandLine.js";
+import {
+  makeScratchDir,
+  runCommand,
+  startDemo,
+} from "../../server/testing/commandLine.js";
 
 const npm = (cwd, ...args) =>
   promisify(execFile)("npm", [...args, "--loglevel=error"], { cwd });
@@ -16,13 +20,22 @@ const npm = (cwd, ...args) =>
 describe("the packed tarball, installed in an empty folder", () => {
   const folder = makeScratchDir();
   const installed = path.join(folder, "node_modules/mountain-rescue");
-  let demo;
+  let demo, install;
 
   before(async () => {
     await npm(ROOT, "pack", "--pack-destination", folder);
     const [tarball] = readdirSync(folder);
     writeFileSync(path.join(folder, "package.json"), "{}");
-    await npm(folder, "install", "--prefer-offline", "--no-audit", tarball);
+    install = (...options) =>
+      npm(
+        folder,
+        "install",
+        "--prefer-offline",
+        "--no-audit",
+        ...options,
+        tarball,
+      );
+    await install();
     const bin = path.join(folder, "node_modules/.bin/mountain-rescue");
     demo = await startDemo({ DATA_DIR: folder }, bin);
   });
@@ -54,6 +67,16 @@ describe("the packed tarball, installed in an empty folder", () => {
       const { status } = await fetch(demo.url + url, { method: "HEAD" });
       assert.equal(status, 200, url);
     }
+  });
+
+  // Installed globally, npm expects core's own libraries inside the tarball too.
+  test("loads when installed globally", async (t) => {
+    const prefix = makeScratchDir();
+    t.after(() => rmSync(prefix, { recursive: true }));
+    await install("--global", "--prefix", prefix);
+    const bin = path.join(prefix, "bin/mountain-rescue");
+    const { stderr } = await runCommand(["serve"], {}, bin);
+    assert.match(stderr, /^SMS_GATEWAY_URL is not set/);
   });
 
   test("holds no tests", () => {
