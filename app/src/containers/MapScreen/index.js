@@ -4,17 +4,18 @@ import Screen from "~/components/Screen";
 
 const SIDE_BY_SIDE_MIN_WIDTH = 640;
 const PANEL_WIDTH = 400;
-const PANEL_HEIGHT = 600;
 const MAP_MIN_HEIGHT = 130;
 
 /**
  * A Screen with a `map` above it, or beside it in a wide window. The map stays
- * out of the scroll view, so that dragging one never moves the other.
+ * out of the scroll view, so that dragging one never moves the other. It takes
+ * the window's height less `reserve`, so it does not jump as banners come and go.
  */
-export default function MapScreen({ map, ...screen }) {
+export default function MapScreen({ map, reserve, ...screen }) {
   const { width, height } = useWindowDimensions();
   const isWide = width > height && width >= SIDE_BY_SIDE_MIN_WIDTH;
-  const mapHeight = Math.max(MAP_MIN_HEIGHT, height - PANEL_HEIGHT);
+  const mapHeight = Math.max(MAP_MIN_HEIGHT, height - reserve);
+  if (!map) return <Screen {...screen} />;
   return (
     <View style={[styles.fill, isWide && styles.row]}>
       <View style={isWide ? styles.fill : { height: mapHeight }}>{map}</View>

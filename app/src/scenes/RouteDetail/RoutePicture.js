@@ -40,6 +40,8 @@ export default function RoutePicture({ ref, route, track, profile }) {
     <View
       ref={ref}
       collapsable={false}
+      // A keyboard can then scroll a dialog that the picture overflows.
+      tabIndex={0}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.picture}
       testID="route-picture"
@@ -51,7 +53,7 @@ export default function RoutePicture({ ref, route, track, profile }) {
         <Words variant="caption">{formatDateTime(route.startedAt)}</Words>
       </View>
       {width > 0 && (
-        <Outline track={track} width={width} height={width * 0.6} />
+        <Outline track={track} width={width} height={Math.round(width * 0.6)} />
       )}
       {profile && (
         <ProfileShape

@@ -44,14 +44,17 @@ export default function RouteView({ route, points, failure, onDeleted }) {
   return (
     <MapScreen
       map={
-        <Map
-          track={track}
-          markers={markers}
-          accessibilityLabel={t("detail.map")}
-          style={styles.map}
-          testID="route-map"
-        />
+        route.pointCount > 0 && (
+          <Map
+            track={track}
+            markers={markers}
+            accessibilityLabel={t("detail.map")}
+            style={styles.map}
+            testID="route-map"
+          />
+        )
       }
+      reserve={540}
       footer={
         <Actions
           route={route}

@@ -6,6 +6,7 @@ import { SwipeListView } from "react-native-swipe-list-view";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import DeleteRouteDialog from "~/containers/DeleteRouteDialog";
+import useServices from "~/hooks/useServices";
 import { CONTENT_MAX_WIDTH, createStyles, useTheme } from "~/theme";
 
 import RouteRow from "./RouteRow";
@@ -21,14 +22,14 @@ export default function RouteList({
 }) {
   const styles = useStyles();
   const { t } = useTranslation("routes");
+  const { isPhone } = useServices();
   const list = useRef(null);
   // Letting go of a swipe made with a mouse also counts as a click.
-  const isSwiping = useRef(false);
+  const wasSwiped = useRef(false);
   const [askedAbout, setAskedAbout] = useState(null);
 
   function closeQuestion() {
     setAskedAbout(null);
-    isSwiping.current = false;
     list.current?.closeAllOpenRows();
   }
 
@@ -41,7 +42,8 @@ export default function RouteList({
         renderItem={({ item }) => (
           <RouteRow
             route={item}
-            onOpen={() => isSwiping.current || onOpen(item)}
+            onPressIn={() => (wasSwiped.current = false)}
+            onPress={() => wasSwiped.current || onOpen(item)}
             onDelete={() => setAskedAbout(item)}
           />
         )}
@@ -52,15 +54,16 @@ export default function RouteList({
         closeOnRowPress={false}
         directionalDistanceChangeThreshold={12}
         rightOpenValue={-SWIPE_WIDTH}
-        swipeGestureBegan={() => (isSwiping.current = true)}
-        onRowDidClose={() => (isSwiping.current = false)}
+        swipeGestureBegan={() => (wasSwiped.current = true)}
         onRowOpen={(key) => setAskedAbout(routes.find(({ id }) => id === key))}
         windowSize={7}
         ListHeaderComponent={header}
         ListFooterComponent={
-          <Text variant="secondary" tone="muted" style={styles.hint}>
-            {t("list.swipeHint")}
-          </Text>
+          isPhone ? (
+            <Text variant="secondary" tone="muted" style={styles.hint}>
+              {t("list.swipeHint")}
+            </Text>
+          ) : null
         }
         contentContainerStyle={styles.column}
         testID="routes-list"

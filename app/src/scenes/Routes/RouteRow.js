@@ -6,7 +6,7 @@ import RouteStatus from "~/containers/RouteStatus";
 import { formatDateTime, formatDistance, formatSpan } from "~/i18n/format";
 
 /** `onDelete` is for screen readers, which cannot swipe. */
-export default function RouteRow({ route, onOpen, onDelete }) {
+export default function RouteRow({ route, onDelete, ...pressHandlers }) {
   const { t } = useTranslation("routes");
   const duration = formatSpan(route.durationS * SECOND);
   return (
@@ -15,7 +15,7 @@ export default function RouteRow({ route, onOpen, onDelete }) {
       title={route.name}
       figure={formatDistance(route.distanceM)}
       detail={`${formatDateTime(route.startedAt)} · ${duration}`}
-      onPress={onOpen}
+      {...pressHandlers}
       accessibilityActions={[{ name: "delete", label: t("delete.action") }]}
       onAccessibilityAction={onDelete}
       testID="route-row"

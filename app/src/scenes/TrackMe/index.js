@@ -41,6 +41,7 @@ function Recording() {
           testID="track-map"
         />
       }
+      reserve={450}
       footer={<Controls route={route} />}
       testID="track-screen"
     >
