@@ -4,6 +4,7 @@ import { SECOND } from "@mountain-rescue/core/time";
 import Fastify, { LogController } from "fastify";
 
 import { createTokens } from "./accounts/tokens.js";
+import { createRightOfWay } from "./alarms/rightOfWay.js";
 import { openDatabase } from "./database/open.js";
 import { createPool } from "./database/pool.js";
 import { api, stamp } from "./http/api.js";
@@ -50,6 +51,7 @@ export async function createServer({
     "suggestBodies",
     createBodySuggester(provinces, settings.rescueBodies),
   );
+  app.decorate("rightOfWay", createRightOfWay());
   app.decorate("db", db);
   app.decorate("alarmDb", alarmDb);
   // Close hooks run last to first, so the pools outlive all that uses them.

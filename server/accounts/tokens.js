@@ -12,7 +12,9 @@ export async function createTokens(db, configuredSecret) {
   const verify = createVerifier({
     key,
     algorithms: ["HS256"],
-    ignoreExpiration: true,
+    ignoreExpiration: true, // Checked below, on the server's own clock.
+    // Uncached, the signature is a fifth of the cost of each upload.
+    cache: 10_000,
   });
 
   return {

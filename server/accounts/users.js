@@ -10,7 +10,7 @@ const selectUser = oneRow(SELECT_USER);
 // Weaker than FOR UPDATE, so that rows which merely refer to the user need not wait.
 export const lockUser = oneRow(`${SELECT_USER} FOR NO KEY UPDATE`);
 
-/** Throws for an account that was erased since its token was checked. */
+/** Throws if a look-up of the caller found nobody, as after an erasure. */
 export function stillSignedIn(found) {
   if (!found) throw signedOut();
   return found;

@@ -9,11 +9,11 @@ export const findCase = oneRow(
 const selectForPresses = statement(`
   SELECT p.id AS "pressId", p.pressed_at AS "pressAt", ${ALARM}, ${EVENTS}
   FROM alarm_presses p LEFT JOIN alarms a ON a.id = p.alarm_id
-  WHERE p.user_id = $1 AND p.id = ANY ($2)
+  WHERE p.user_id = $1 AND p.id = $2
   UNION ALL
   SELECT NULL, NULL, ${ALARM}, ${EVENTS}
   FROM alarms a
-  WHERE (a.user_id = $1 AND a.ended_at IS NULL) OR a.id = ANY ($2)`);
+  WHERE (a.user_id = $1 AND a.ended_at IS NULL) OR a.id = $2`);
 
 /**
  * In one round trip: the user's open alarm, and what `id` means to them.
@@ -22,7 +22,7 @@ const selectForPresses = statement(`
  * - `foreign`: it is the id of someone else's alarm
  */
 export async function lookUpPress(db, userId, id) {
-  const rows = await selectForPresses(db, userId, id ? [id] : []);
+  const rows = await selectForPresses(db, userId, id);
   const press = rows.find((row) => row.pressId);
   const byId = rows.find((row) => row.id === id);
   const own = byId?.userId === userId ? byId : null;

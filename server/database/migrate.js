@@ -11,7 +11,10 @@ const migrationPattern = fileURLToPath(
 
 /** All or nothing, and one process at a time, however many start together. */
 export async function migrate(url) {
-  const pool = createPool(url, { lock_timeout: 0, query_timeout: 0 });
+  const pool = createPool(url, {
+    query_timeout: 0,
+    parameters: { lock_timeout: 0 },
+  });
   try {
     await transaction(pool, async (connection) => {
       await connection.query(

@@ -13,17 +13,27 @@ export const connectionSettings = (url) => ({
   types,
   keepAlive: true,
   connectionTimeoutMillis: 4 * SECOND,
-  lock_timeout: 7 * SECOND,
   query_timeout: 8 * SECOND,
-  idle_in_transaction_session_timeout: 30 * SECOND,
 });
 
-export function createPool(url, settings) {
-  const pool = new pg.Pool({ ...connectionSettings(url), ...settings });
+// Set once connected, since poolers refuse them as start-up parameters.
+const PARAMETERS = {
+  lock_timeout: 7 * SECOND,
+  idle_in_transaction_session_timeout: 30 * SECOND,
+  jit: "off", // Compiling a query takes longer than any of ours runs.
+};
+
+/** Takes pg's own options, and PostgreSQL's `parameters` for each connection. */
+export function createPool(url, { parameters, ...options }) {
+  const setUp = Object.entries({ ...PARAMETERS, ...parameters })
+    .map(([name, value]) => `SET ${name} = ${value}`)
+    .join(";");
   // A lost connection fails its own queries and leaves the pool. Unheard, its
   // error event would also end the process.
   const ignore = () => {};
-  pool.on("error", ignore);
-  pool.on("connect", (client) => client.on("error", ignore));
-  return pool;
+  return new pg.Pool({
+    ...connectionSettings(url),
+    ...options,
+    onConnect: (client) => client.on("error", ignore).query(setUp),
+  }).on("error", ignore);
 }

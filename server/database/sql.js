@@ -49,8 +49,9 @@ const OUTAGE_STATES = /^(08|25|28|3D|40|53|55|57|58)[0-9A-Z]{3}$/;
 export function isOutage(error) {
   if (error.statusCode) return false;
   if (error.severity) return OUTAGE_STATES.test(error.code);
-  // The driver's own failures carry no code, only a message.
-  return /^E[A-Z_]+$/.test(error.code) && !error.code.startsWith("ERR_")
-    ? true
-    : /connect|timeout/i.test(error.message);
+  const isSystemError = /^E(?!RR_)[A-Z_]+$/.test(error.code);
+  // The driver's own failures are plain Errors, with no code.
+  const isDriverError =
+    error.name === "Error" && /connect|timeout/i.test(error.message);
+  return isSystemError || isDriverError;
 }

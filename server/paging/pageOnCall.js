@@ -57,7 +57,7 @@ async function page({ db, log, metrics, sms }, phone, needs, now) {
 
 /** Texts each on-call number about the alarms that have waited too long for an operator. */
 export async function pageOnCall(app) {
-  const { clock, db, settings } = app;
+  const { clock, db, log, settings } = app;
   const now = clock.now();
   const patience = (await countConsolesOnline(db, now))
     ? settings.escalateAfterS * SECOND
@@ -69,7 +69,11 @@ export async function pageOnCall(app) {
 
   const phones = settings.onCallPhones.values();
   const pageRest = async () => {
-    for (const phone of phones) await page(app, phone, needs, now);
+    for (const phone of phones) {
+      await page(app, phone, needs, now).catch((error) =>
+        log.warn(loggable(error), "a page was interrupted"),
+      );
+    }
   };
   await Promise.all(Array.from({ length: PAGERS_AT_ONCE }, pageRest));
 }

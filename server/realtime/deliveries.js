@@ -18,7 +18,7 @@ function broadcast(peers, event, data) {
  * What each channel's notice leads to. A notice holds ids: the rows are read here,
  * and each socket's session is checked, before anything is written to it.
  */
-export function createDeliveries({ alarmDb, clock, db }, sockets) {
+export function createDeliveries({ alarmDb, clock, db, rightOfWay }, sockets) {
   const deliverPoints = (read) => async (notice) => {
     if (sockets.operators().length === 0) return;
     const points = await read(db, notice, clock.now());
@@ -33,10 +33,12 @@ export function createDeliveries({ alarmDb, clock, db }, sockets) {
         ...sockets.ofUser(userId),
       ]);
       if (peers.size === 0) return;
-      const [admitted, row] = await Promise.all([
-        sockets.admitted(alarmDb, [...peers]),
-        isNew && findNewAlarm(alarmDb, id),
-      ]);
+      const [admitted, row] = await rightOfWay.during(
+        Promise.all([
+          sockets.admitted(alarmDb, [...peers]),
+          isNew && findNewAlarm(alarmDb, id),
+        ]),
+      );
       const operators = admitted.filter(({ session }) => isOperator(session));
       if (row) broadcast(operators, "alarm:new", forOperator(row, clock.now()));
       broadcast(admitted, "alarm:status", { id, status, version });

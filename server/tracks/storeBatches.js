@@ -13,7 +13,8 @@ const POINT_FIELDS = [
 
 // One statement and one commit for many phones' batches. It checks each session,
 // locks the routes in a fixed order, and announces only what an operator may watch,
-// at most 500 seqs to a notice so that it stays under 8,000 bytes.
+// at most 500 seqs to a notice so that it stays under 8,000 bytes. The
+// OFFSET 0 fences keep that check one index look-up a route.
 const store = statement(`
   WITH sender AS MATERIALIZED (
     SELECT b.n::integer, b.route_id, (SELECT user_id FROM sessions WHERE id = b.session_id) AS user_id
@@ -53,8 +54,9 @@ const store = statement(`
   )
   SELECT string_agg(outcome, ' ' ORDER BY n) AS outcomes, (SELECT count(*) FROM announced) FROM batch`);
 
-// Only numbers and checked ids, which need none of the driver's quoting.
-const arrayOf = (values) => `{${values.join()}}`;
+// JSON of numbers, nulls and UUIDs is a PostgreSQL array but for its brackets, and
+// much quicker to make than the driver's own quoting.
+const arrayOf = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
 
 /** Stores `[{sessionId, routeId, points}]`, and gives each batch's outcome in order. */
 export async function storeBatches(db, batches, now) {
@@ -68,9 +70,7 @@ export async function storeBatches(db, batches, now) {
       batches.flatMap((batch, index) => batch.points.map(() => index + 1)),
     ),
     ...POINT_FIELDS.map((field) =>
-      JSON.stringify(points.map((point) => point[field]))
-        .replace("[", "{")
-        .replace("]", "}"),
+      arrayOf(points.map((point) => point[field])),
     ),
   );
   return outcomes.split(" ");

@@ -5,13 +5,18 @@ import {
   press as pressSchema,
 } from "@mountain-rescue/core/schemas/alarms";
 
-import { withUserLocked } from "../../accounts/users.js";
+import { stillSignedIn } from "../../accounts/users.js";
+import { oneRow, transaction } from "../../database/sql.js";
 import { cancelPress } from "../cancelPress.js";
 import { cancelled, pressedAgain, raised, repeated } from "../changes.js";
 import { lookUpPress } from "../findAlarms.js";
 import { forUser } from "../present.js";
 import { readPress } from "../readPress.js";
 import { saveAlarm } from "../saveAlarm.js";
+
+const lockSender = oneRow(`
+  SELECT FROM users u JOIN sessions s ON s.user_id = u.id
+  WHERE u.id = $1 AND u.erased_at IS NULL AND s.id = $2 FOR NO KEY UPDATE OF u`);
 
 async function storeRepeat(connection, known, body, now) {
   // A copy that the network held back says the press was later than it was. Its
@@ -54,7 +59,7 @@ async function store(connection, userId, body, now) {
 export default {
   method: "POST",
   url: "/alarms",
-  config: { access: "device", urgent: true },
+  config: { access: "device", urgent: true, checksOwnSession: true },
   schema: {
     summary: "Raise an alarm",
     body: pressSchema,
@@ -62,13 +67,11 @@ export default {
   },
   // The schema documents the body and refuses none: readPress keeps what it can use.
   attachValidation: true,
-  async handler({ body, db, server, session }) {
-    const stored = await withUserLocked(
-      db,
-      session.userId,
-      (connection, user) =>
-        store(connection, user.id, body, server.clock.now()),
-    );
-    return forUser(stored, server.clock.now());
+  async handler({ body, db, server: { clock, rightOfWay }, session }) {
+    const storing = transaction(db, async (connection) => {
+      stillSignedIn(await lockSender(connection, session.userId, session.id));
+      return store(connection, session.userId, body, clock.now());
+    });
+    return forUser(await rightOfWay.during(storing), clock.now());
   },
 };

@@ -19,11 +19,10 @@ const updateRoute = oneRow(`
   UPDATE routes SET name = $2, status = $3, ended_at = $4, shared_until = $5
   WHERE id = $1 RETURNING ${ROUTE}`);
 
-/** A stopped route never becomes active again, however late a request arrives. */
+/** An ended route never becomes active again, however late a request arrives. */
 function statusAfter(route, wanted = route.status, endedAt) {
-  if (!isActive(wanted)) return wanted;
-  if (!isActive(route.status)) return route.status;
-  return endedAt ? "uploaded" : wanted;
+  if (!endedAt || !isActive(wanted)) return wanted;
+  return isActive(route.status) ? "uploaded" : route.status;
 }
 
 /** Saying "shared" again does not restart its 12 hours. */
