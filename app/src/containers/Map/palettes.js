@@ -22,12 +22,12 @@ export const lightPalette = {
 
 export const darkPalette = {
   ...lightPalette,
-  italy: "#222e27",
-  abroad: "#262627",
+  italy: "#26362c",
+  abroad: "#212122",
   sea: "#14304d",
   border: "#b69bc7",
   province: "#574f63",
-  grid: "#35423a",
+  grid: "#38473e",
   ring: "#586b5e",
   name: "#eef1f5",
   detail: "#aab4bf",

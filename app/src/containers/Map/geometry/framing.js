@@ -7,7 +7,8 @@ export const MIN_ZOOM = 4;
 export const MAX_ZOOM = 18;
 export const ZOOM_STEP = 0.25;
 
-const ITALY = [6.6, 36.6, 18.6, 47.1];
+// A little short of its ends, which the frame's own padding takes in.
+const ITALY = [8, 38, 17, 45.8];
 const CLOSEST_FRAME_ZOOM = 16;
 // With only names to go by, a lone marker is framed among its neighbours.
 const NEIGHBOUR_COUNT = 3;

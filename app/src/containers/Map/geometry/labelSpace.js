@@ -14,30 +14,34 @@ export function createLabelSpace(view, covered, trackSpots) {
     view.shows(rect) &&
     view.shows({ x: rect.x + rect.width, y: rect.y + rect.height }) &&
     !taken.some((other) => overlap(rect, other));
+  const isOffTrack = (rect) => !trackSpots.some((spot) => overlap(rect, spot));
 
   return {
     isFree,
+    isOffTrack,
     reserve: (rect) => taken.push(rect),
 
     /** Takes the first free rectangle, if any: one clear of the track if it can. */
     take(rects) {
       const free = rects.filter(isFree);
-      const rect =
-        free.find((one) => !trackSpots.some((spot) => overlap(one, spot))) ??
-        free[0];
+      const rect = free.find(isOffTrack) ?? free[0];
       if (rect) taken.push(rect);
       return rect;
     },
   };
 }
 
-/** Where a label could go, best first: right, left, below and above a point. */
+const CORNER_OVERLAP = 8;
+
+/** Where a label could go, best first: right, left, below, above, the lower corners. */
 export const spotsAround = ({ x, y }, { width, height }, gap) =>
   [
     { x: x + gap, y: y - height / 2, align: "start" },
     { x: x - gap - width, y: y - height / 2, align: "end" },
     { x: x - width / 2, y: y + gap, align: "middle" },
     { x: x - width / 2, y: y - gap - height, align: "middle" },
+    { x: x + gap, y: y - CORNER_OVERLAP, align: "start" },
+    { x: x - gap - width, y: y - CORNER_OVERLAP, align: "end" },
   ].map((spot) => ({ ...spot, width, height }));
 
 export const squareAround = ({ x, y }, reach) => ({

@@ -125,8 +125,9 @@ function layOutSignposts(view, focus, gazetteer, space, wanted) {
     // It stands on the line to its place, as near the edge as there is room.
     for (const point of stepsFromEdge(view, origin, target)) {
       const arrow = squareAround(point, 8);
-      const rect =
-        space.isFree(arrow) && space.take(spotsAround(point, size, 12));
+      const spots = spotsAround(point, size, 12).filter(space.isOffTrack);
+      const hasRoom = space.isFree(arrow) && space.isOffTrack(arrow);
+      const rect = hasRoom && space.take(spots);
       if (!rect) continue;
       space.reserve(arrow);
       const angle = Math.atan2(target.y - origin.y, target.x - origin.x);
