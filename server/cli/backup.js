@@ -53,7 +53,7 @@ async function attempt(outcomeOnFailure, { demo }, work) {
 }
 
 async function isEmpty(url) {
-  const db = createPool(url);
+  const db = createPool(url, { max: 1 });
   const { rows } = await db
     .query("SELECT to_regclass('alarms') IS NULL AS empty")
     .finally(() => db.end());
