@@ -2,7 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Dialog from "~/components/Dialog";
+import { joinFacts, nameOf } from "~/scenes/Console/describe";
 import { useDraft } from "~/scenes/Console/drafts";
+import useQueue from "~/scenes/Console/useQueue";
 
 import NoteField from "./NoteField";
 import useMove from "./useMove";
@@ -25,6 +27,8 @@ export default function MoveDialog({
   const { t } = useTranslation("console");
   const { note, excess, dropSent } = useDraft(alarm.id);
   const { run, busy, problem } = useMove(alarm);
+  // On a phone the dialog covers the console's own banner.
+  const outage = useQueue(({ dead }) => dead) && t("dead.inDialog");
   const [wasTried, setTried] = useState(false);
   const missing =
     lacks ||
@@ -40,8 +44,8 @@ export default function MoveDialog({
 
   return (
     <Dialog
-      title={t(`moves.${move.type}`)}
-      problem={(wasTried && missing) || problem}
+      title={joinFacts(t(`moves.${move.type}`), nameOf(alarm.caller))}
+      problem={(wasTried && missing) || problem || outage}
       confirm={{ label: t(`confirm.${move.type}`), tone, busy, onPress: send }}
       onDismiss={onDismiss}
       testID={`${move.type}-dialog`}

@@ -34,8 +34,10 @@ function LatestChoice({ latest, ...props }) {
 
 export default function VerifyDialog({ alarm, track, onDismiss }) {
   const { t } = useTranslation("console");
-  const { latest } = alarm;
-  const [source, setSource] = useState(latest ? "latest" : "corrected");
+  const { latest, confirmed } = alarm;
+  const [source, setSource] = useState(
+    latest && !confirmed ? "latest" : "corrected",
+  );
   const [typed, setTyped] = useState("");
   const { position, problem } = parseCoordinates(typed);
   const isCorrected = source === "corrected";

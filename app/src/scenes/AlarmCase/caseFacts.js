@@ -6,7 +6,7 @@ import { formatDay } from "~/i18n/format";
 
 const t = i18n.getFixedT(null, "console");
 
-const eventsOf = ({ events = [] }, type) =>
+export const eventsOf = ({ events = [] }, type) =>
   events.filter((event) => event.type === type);
 
 /** The caller's own words for the place, if the last verification had no position. */
@@ -28,7 +28,8 @@ export function driftOf({ confirmed, latest }) {
     : null;
 }
 
-export function markersOf({ lat, lon, accuracyM, latest, confirmed }) {
+export function markersOf(alarm) {
+  const { lat, lon, accuracyM, positionAt, latest, confirmed } = alarm;
   const marker = (kind, position) => ({
     ...position,
     id: kind,
@@ -36,10 +37,9 @@ export function markersOf({ lat, lon, accuracyM, latest, confirmed }) {
     label: t(`markers.${kind}`),
   });
   const pressed = lat != null && { lat, lon, accuracyM };
-  const hasMoved = latest && (latest.lat !== lat || latest.lon !== lon);
   return [
     pressed && marker("alarm", pressed),
-    hasMoved && marker("latest", latest),
+    latest && latest.timestamp !== positionAt && marker("latest", latest),
     confirmed && marker("confirmed", confirmed),
   ].filter(Boolean);
 }

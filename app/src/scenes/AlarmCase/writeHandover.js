@@ -23,6 +23,7 @@ import {
   birthOf,
   descriptionOf,
   driftOf,
+  eventsOf,
   forwardingsOf,
   languageOf,
 } from "./caseFacts";
@@ -85,12 +86,16 @@ export default function writeHandover(alarm, { place, now }) {
     listOf(detailsOf(alarm)),
     line(
       "handover.pressedAgain",
-      alarm.lastPressedAt !== alarm.pressedAt &&
+      eventsOf(alarm, "pressedAgain").length > 0 &&
         timeAndAge(alarm.lastPressedAt, now),
     ),
     line("handover.forwarded", forwardingsOf(alarm).join("; ")),
   ];
-  return [what, whereLines(alarm, place, now), whoLines(alarm, now)]
-    .map((lines) => lines.filter(Boolean).join("\n"))
-    .join("\n\n");
+  return (
+    [what, whereLines(alarm, place, now), whoLines(alarm, now)]
+      .map((lines) => lines.filter(Boolean).join("\n"))
+      .join("\n\n")
+      // One no-break space would make an SMS of it more than twice as long.
+      .replaceAll("\u00a0", " ")
+  );
 }

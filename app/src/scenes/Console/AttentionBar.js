@@ -20,8 +20,8 @@ export default function AttentionBar({ shownId, onOpen }) {
     <Strip
       tone="danger"
       icon="bell-ring"
-      title={nameOf(first.caller)}
-      message={joinFacts(
+      message={nameOf(first.caller)}
+      title={joinFacts(
         t(`attention.${first.attention}`),
         others.length > 0 && t("moreWaiting", { count: others.length }),
       )}

@@ -4,11 +4,10 @@ import Card from "~/components/Card";
 import FactRow from "~/components/FactRow";
 import useNearestPlace from "~/geodata/useNearestPlace";
 import useCopy from "~/hooks/useCopy";
-import { formatMetres } from "~/i18n/format";
+import { formatAccuracy, formatMetres } from "~/i18n/format";
 
 import AgeRow from "./AgeRow";
 import coordinateForms from "./coordinateForms";
-import { accuracyOf } from "./describe";
 
 const ICONS = {
   decimal: "crosshairs-gps",
@@ -16,6 +15,9 @@ const ICONS = {
   ddm: "helicopter",
   mgrs: "grid",
 };
+
+// On a narrow screen the line then breaks between latitude and longitude.
+const keepHemispheres = (text) => text.replace(/ (?=[NSEW]\b)/g, "\u00a0");
 
 export default function PositionCard({ title, position }) {
   const { t } = useTranslation("console");
@@ -36,7 +38,7 @@ export default function PositionCard({ title, position }) {
           key={form}
           icon={ICONS[form]}
           label={t(`forms.${form}`)}
-          value={text}
+          value={keepHemispheres(text)}
           onPress={() => copy(text)}
           accessibilityHint={t("copyHint")}
           testID={`coordinates-${form}`}
@@ -45,7 +47,7 @@ export default function PositionCard({ title, position }) {
       <FactRow
         icon="map-marker-radius"
         label={t("facts.accuracy")}
-        value={accuracyOf(position)}
+        value={formatAccuracy(position.accuracyM)}
       />
       {position.altitudeM != null && (
         <FactRow

@@ -18,14 +18,12 @@ export default function Strip({ tone, icon, title, message, action, testID }) {
       >
         <Icon name={icon} size={28} color={on} />
         <View style={styles.lines}>
-          <Text variant="heading" style={{ color: on }} numberOfLines={2}>
+          <Text variant="heading" style={{ color: on }}>
             {title}
           </Text>
-          {message && (
-            <Text variant="secondary" style={{ color: on }}>
-              {message}
-            </Text>
-          )}
+          <Text variant="secondary" style={{ color: on }}>
+            {message}
+          </Text>
         </View>
       </View>
       {action && (

@@ -35,13 +35,13 @@ function AlarmRow({ alarm, selected, onOpen, testID }) {
       testID={testID}
     >
       {attention && <Chip tone="danger" label={t(`attention.${attention}`)} />}
-      {attention !== "unacknowledged" && (
+      {!["unacknowledged", "standDown"].includes(attention) && (
         <Chip
           tone={status.tone}
           label={joinFacts(status.label, handlingOf(alarm, myId))}
         />
       )}
-      <AlarmChips alarm={alarm} />
+      <AlarmChips alarm={alarm} compact />
     </ListRow>
   );
 }

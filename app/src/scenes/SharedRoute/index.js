@@ -13,12 +13,16 @@ import TrackMap from "~/scenes/Console/TrackMap";
 import useSharedRoutes from "~/scenes/Console/useSharedRoutes";
 import useTrack from "~/scenes/Console/useTrack";
 
+// The list and the track obey one rule, and the list is often the first to know.
+const REFUSED = { status: 403, code: "not_permitted" };
+
 export default function SharedRoute({ route: { params } }) {
   const { t } = useTranslation("console");
   const routes = useSharedRoutes();
   const track = useTrack("shared-routes", params.id);
   const shared = routes.data?.find(({ id }) => id === params.id);
-  const error = track.error ?? routes.error;
+  const isOver = routes.isSuccess && !shared;
+  const error = isOver ? REFUSED : (track.error ?? routes.error);
 
   if (error && (!shared || error.status === 403)) {
     return <LoadFailure error={error} refusal={t("shared.over")} />;
