@@ -53,7 +53,7 @@ export async function routesOnServer(server, phone) {
   return (await request("GET", "/routes")).body;
 }
 
-/** From Home. Gives `walk(steps)`: each is 10 s, 15 m north and 4 m up. */
+/** From Home. Gives `walk(steps)`: each is 10 s, 25 m north and 4 m up. */
 export async function startTracking({ page, moveTo }) {
   await page.getByTestId("home-track").click();
   await expect(page.getByTestId("track-start")).toBeVisible();
@@ -69,7 +69,7 @@ export async function startTracking({ page, moveTo }) {
       const before = await distance.textContent();
       await page.clock.fastForward(10 * SECOND);
       await moveTo({
-        ...moveBy(DOLOMITES, 0, 15 * taken),
+        ...moveBy(DOLOMITES, 0, 25 * taken),
         altitudeM: DOLOMITES.altitudeM + 4 * taken,
       });
       await expect(distance).not.toHaveText(before);

@@ -54,7 +54,7 @@ export default function RouteView({ route, points, failure, onDeleted }) {
           />
         )
       }
-      reserve={540}
+      reserve={570}
       footer={
         <Actions
           route={route}
