@@ -8,7 +8,9 @@ export default function TakeoverDialog({ alarm, onDismiss }) {
     <MoveDialog
       alarm={alarm}
       move={{ type: "takeover" }}
-      message={t("takeoverHelp", { ownerName: alarm.operatorName })}
+      message={t("takeoverHelp", {
+        ownerName: alarm.operatorName ?? t("anotherOperator"),
+      })}
       onDismiss={onDismiss}
     />
   );

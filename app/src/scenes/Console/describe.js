@@ -81,7 +81,9 @@ export function doubtsOf(alarm) {
 export function handlingOf(alarm, myId) {
   if (alarm.closeReason) return t(`closeReasons.${alarm.closeReason}`);
   if (!alarm.operatorId || !isOpen(alarm.status)) return null;
-  return alarm.operatorId === myId ? t("yours") : alarm.operatorName;
+  return alarm.operatorId === myId
+    ? t("yours")
+    : (alarm.operatorName ?? t("anotherOperator"));
 }
 
 /** "14:02 (3 min ago)", from an ISO date. */
