@@ -44,6 +44,10 @@ test("in the demo's one window, a person raises an alarm and an operator closes 
   await desk.getByTestId("case-acknowledge").click();
   await pressAndConfirm(desk, "case-verify");
   await pressAndConfirm(desk, "case-forward");
+  await expect(phone.getByTestId("alarm-status")).toContainText("Forwarded");
+  if (process.env.README_PICTURE) {
+    await page.screenshot({ path: process.env.README_PICTURE });
+  }
   await desk.getByTestId("case-close").click();
   await desk.getByTestId("close-reason-rescued").click();
   await desk.getByTestId("dialog-confirm").click();
