@@ -220,3 +220,20 @@ for (const { name, ...expected } of REFERENCE_TRACKS) {
     },
   );
 }
+
+test("a route that a restored backup cut short is completed from the phone", async () => {
+  const phone = await recording();
+  await phone.walk(8);
+  const id = await stop(phone);
+  await server.db.query(
+    `WITH cut AS (DELETE FROM route_points WHERE route_id = $1 AND seq IN
+       (SELECT seq FROM route_points WHERE route_id = $1 ORDER BY seq OFFSET 3))
+     UPDATE routes SET ended_at = NULL, status = 'recording', point_count = 3, figured_points = 0
+     WHERE id = $1`,
+    [id],
+  );
+  await phone.engine.routes.refresh();
+  await phone.link.settle();
+  const { pointCount, status } = await onServer(phone, id);
+  assert.deepEqual([pointCount, status], [8, "uploaded"]);
+});

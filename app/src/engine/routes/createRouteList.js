@@ -19,9 +19,14 @@ const INSTALL_MARKER = "installed";
 
 const isSettled = (record) => isSynced(record) && !record.live;
 
+/** A route's end is uploaded last, so only a restored backup can have lost it. */
+const wasRolledBack = (local, remote) =>
+  Boolean(local?.hasPoints && local.endedAt && !remote.endedAt) &&
+  isSettled(local);
+
 function merged(local, remote) {
   if (!local) return remote;
-  if (!isSettled(local)) return local;
+  if (!isSettled(local) || wasRolledBack(local, remote)) return local;
   const isBehind =
     remote.figures.pointCount > local.figures.pointCount ||
     remote.endedAt !== local.endedAt;
@@ -64,6 +69,12 @@ export function createRouteList(parts) {
         .map((record) => [record.id, merged(store.get(record.id), record)])
         .filter(([id, record]) => record !== store.get(id)),
     );
+
+    for (const record of remote) {
+      const { id } = record;
+      if (hasChanged(id) || !wasRolledBack(store.get(id), record)) continue;
+      await handleMissing(store, id, { status: 404 });
+    }
 
     const listed = new Set(remote.map(({ id }) => id));
     for (const { id } of store.all().filter(isSettled)) {
