@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 
@@ -16,6 +18,7 @@ export const LOOKS = {
 
 /** Fails on a serious axe fault or on text cut off. SCREENSHOTS_DIR keeps a picture. */
 export async function checkScreen(page, look, name) {
+  await fadesEnded(page);
   if (process.env.SCREENSHOTS_DIR) {
     await page.screenshot({
       path: `${process.env.SCREENSHOTS_DIR}/${look}/${name}.png`,
@@ -46,4 +49,18 @@ function findCutText() {
         text.scrollWidth > text.clientWidth + 1,
     )
     .map((text) => text.textContent);
+}
+
+/** A field's label fades as it takes the focus, and has no true contrast meanwhile. */
+async function fadesEnded(page) {
+  const opacities = () =>
+    page.$$eval("[data-testid*=-label-]", (labels) =>
+      labels.map((label) => label.style.opacity).join(),
+    );
+  let before;
+  let now = await opacities();
+  while (now && now !== before) {
+    await sleep(250);
+    [before, now] = [now, await opacities()];
+  }
 }
