@@ -1,12 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
-import Button from "~/components/Button";
-import Card from "~/components/Card";
 import { askToNotify } from "~/lib/notices";
 import { requestBackground } from "~/permissions/locationAccess";
 
-import Line from "./Line";
 import Page from "./Page";
 
 export default function BackgroundPage({ onAnswered }) {
@@ -21,36 +18,25 @@ export default function BackgroundPage({ onAnswered }) {
   return (
     <Page
       testID="location-background"
+      topic="background"
       icon="map-marker-path"
-      title={t("background.title")}
-      message={t("background.message")}
-      actions={
-        <>
-          <Button
-            testID="location-background-allow"
-            label={t("continue")}
-            onPress={ask}
-          />
-          <Button
-            testID="location-background-skip"
-            mode="outlined"
-            label={t("background.skip")}
-            onPress={onAnswered}
-          />
-        </>
-      }
-    >
-      <Card>
-        <Line icon="bell-ring" text={t("background.notices")} />
-        <Line
-          icon="cellphone-lock"
-          text={t(`background.choose.${Platform.OS}`)}
-        />
-        <Line
-          icon="battery-heart-variant"
-          text={t(`background.battery.${Platform.OS}`)}
-        />
-      </Card>
-    </Page>
+      lines={{
+        "bell-ring": t("background.notices"),
+        "cellphone-lock": t(`background.choose.${Platform.OS}`),
+        "battery-heart-variant": t(`background.battery.${Platform.OS}`),
+      }}
+      actions={[
+        {
+          testID: "location-background-allow",
+          label: t("continue"),
+          onPress: ask,
+        },
+        {
+          testID: "location-background-skip",
+          label: t("background.skip"),
+          onPress: onAnswered,
+        },
+      ]}
+    />
   );
 }

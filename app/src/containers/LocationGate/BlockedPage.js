@@ -1,11 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
-import Button from "~/components/Button";
-import Card from "~/components/Card";
 import { openSettings, requestForeground } from "~/permissions/locationAccess";
 
-import Line from "./Line";
 import Page from "./Page";
 
 const ICONS = { refused: "map-marker-off", off: "crosshairs-off" };
@@ -17,42 +14,30 @@ export default function BlockedPage({ cause, canAskAgain, onContinue }) {
   return (
     <Page
       testID="location-blocked"
+      topic={cause}
       icon={ICONS[cause]}
       tone="warning"
-      title={t(`${cause}.title`)}
-      message={t(`${cause}.message`)}
-      actions={
-        <>
-          {canAskAgain && (
-            <Button
-              testID="location-allow"
-              label={t("refused.askAgain")}
-              onPress={() => requestForeground()}
-            />
-          )}
-          <Button
-            testID="location-settings"
-            icon="cog"
-            mode={canAskAgain ? "outlined" : "filled"}
-            label={t("settings", { context: Platform.OS })}
-            onPress={() => openSettings()}
-          />
-          {onContinue && (
-            <Button
-              testID="location-continue"
-              mode="outlined"
-              label={t("off.continue")}
-              onPress={onContinue}
-            />
-          )}
-        </>
-      }
-    >
-      <Card>
-        {steps.map((step, index) => (
-          <Line key={step} icon={`numeric-${index + 1}-circle`} text={step} />
-        ))}
-      </Card>
-    </Page>
+      lines={Object.fromEntries(
+        steps.map((step, index) => [`numeric-${index + 1}-circle`, step]),
+      )}
+      actions={[
+        canAskAgain && {
+          testID: "location-allow",
+          label: t("refused.askAgain"),
+          onPress: requestForeground,
+        },
+        {
+          testID: "location-settings",
+          icon: "cog",
+          label: t("settings", { context: Platform.OS }),
+          onPress: openSettings,
+        },
+        onContinue && {
+          testID: "location-continue",
+          label: t("off.continue"),
+          onPress: onContinue,
+        },
+      ]}
+    />
   );
 }

@@ -3,19 +3,24 @@ import { Platform, StyleSheet } from "react-native";
 
 import Banner from "~/components/Banner";
 import Touchable from "~/components/Touchable";
-import { openSettings } from "~/permissions/locationAccess";
+import { openSettings, requestForeground } from "~/permissions/locationAccess";
 
 /**
- * `cause` is "approximate" or "off". The whole strip is the link, to leave the
- * room to the screen beneath it.
+ * Says what keeps the position from being exact, if anything does. The whole
+ * strip is the link, to leave the room to the screen beneath it.
  */
-export default function LimitBanner({ cause }) {
+export default function LimitBanner({ foreground }) {
   const { t } = useTranslation("permissions");
+  if (foreground === "granted" || foreground === "unknown") return null;
+
+  // An "only this time" permission runs out, and is then asked for afresh.
+  const hasLapsed = foreground === "undetermined";
+  const cause = hasLapsed ? "refused" : foreground;
   return (
     <Touchable
       accessibilityRole="button"
       testID={`location-${cause}`}
-      onPress={() => openSettings()}
+      onPress={hasLapsed ? requestForeground : openSettings}
     >
       <Banner
         tone="warning"

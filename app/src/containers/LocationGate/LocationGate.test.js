@@ -100,6 +100,22 @@ test("switching location off leaves a screen that is in use in place", async () 
   expect(content).toBeOnTheScreen();
 });
 
+test.each([
+  ["refused", { opened: ["app settings"], prompts: [] }],
+  ["undetermined", { opened: [], prompts: ["foreground"] }],
+])(
+  "a permission that is now %s only warns over a screen in use",
+  async (foreground, remedy) => {
+    open({ inUse: true });
+    const content = await screen.findByText("The screen");
+    await comeBack({ foreground });
+
+    await tap("location-refused");
+    expect(content).toBeOnTheScreen();
+    expect(phone).toMatchObject(remedy);
+  },
+);
+
 test("the help is in Italian too", async () => {
   await i18n.changeLanguage("it");
   phone.foreground = "refused";

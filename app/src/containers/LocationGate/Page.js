@@ -1,24 +1,40 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import Button from "~/components/Button";
+import Card from "~/components/Card";
 import Icon from "~/components/Icon";
+import IconLine from "~/components/IconLine";
 import Screen from "~/components/Screen";
 import Text from "~/components/Text";
 import EmergencyStrip from "~/containers/EmergencyStrip";
 import { radius, useTheme } from "~/theme";
 
-/** The frame of every permission page. */
+/**
+ * A permission page. `topic` names its title and message, `lines` maps an icon
+ * to each reason or step, and `actions` are Buttons' props, the main one first.
+ */
 export default function Page({
+  topic,
   icon,
   tone = "primary",
-  title,
-  message,
+  lines,
   actions,
-  children,
   testID,
 }) {
+  const { t } = useTranslation("permissions");
   const { tint } = useTheme().tones[tone];
+  const buttons = actions
+    .filter(Boolean)
+    .map((action, index) => (
+      <Button
+        key={action.testID}
+        mode={index === 0 ? "filled" : "outlined"}
+        {...action}
+      />
+    ));
   return (
-    <Screen footer={actions} testID={testID}>
+    <Screen footer={buttons} testID={testID}>
       <View style={styles.head}>
         <View style={[styles.disc, { backgroundColor: tint }]}>
           <Icon name={icon} size={40} tone={tone} />
@@ -29,13 +45,17 @@ export default function Page({
           aria-level={2}
           style={styles.centred}
         >
-          {title}
+          {t(`${topic}.title`)}
         </Text>
         <Text tone="muted" style={styles.centred}>
-          {message}
+          {t(`${topic}.message`)}
         </Text>
       </View>
-      {children}
+      <Card>
+        {Object.entries(lines).map(([name, text]) => (
+          <IconLine key={name} icon={name} text={text} />
+        ))}
+      </Card>
       <EmergencyStrip />
     </Screen>
   );

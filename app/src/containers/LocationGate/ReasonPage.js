@@ -1,10 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
-import Card from "~/components/Card";
 import { requestForeground } from "~/permissions/locationAccess";
 
-import Line from "./Line";
 import Page from "./Page";
 
 export default function ReasonPage() {
@@ -12,21 +9,19 @@ export default function ReasonPage() {
   return (
     <Page
       testID="location-reason"
+      topic="reason"
       icon="map-marker-radius"
-      title={t("reason.title")}
-      message={t("reason.message")}
-      actions={
-        <Button
-          testID="location-allow"
-          label={t("continue")}
-          onPress={() => requestForeground()}
-        />
-      }
-    >
-      <Card>
-        <Line icon="crosshairs-gps" text={t("reason.precise")} />
-        <Line icon="shield-lock" text={t("reason.private")} />
-      </Card>
-    </Page>
+      lines={{
+        "crosshairs-gps": t("reason.precise"),
+        "shield-lock": t("reason.private"),
+      }}
+      actions={[
+        {
+          testID: "location-allow",
+          label: t("continue"),
+          onPress: requestForeground,
+        },
+      ]}
+    />
   );
 }

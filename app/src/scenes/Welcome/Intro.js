@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import Card from "~/components/Card";
-import Icon from "~/components/Icon";
+import IconLine from "~/components/IconLine";
 import Text from "~/components/Text";
 import useServices from "~/hooks/useServices";
 
@@ -23,25 +22,14 @@ export default function Intro() {
       <Text>{t(isPhone ? "purpose" : "portalPurpose")}</Text>
       <Card>
         {Object.entries(LIMITS).map(([limit, icon]) => (
-          <View key={limit} style={styles.limit}>
-            <Icon name={icon} tone="closing" />
-            <Text variant="secondary" style={styles.words}>
-              {t(`limits.${limit}`)}
-            </Text>
-          </View>
+          <IconLine
+            key={limit}
+            icon={icon}
+            variant="secondary"
+            text={t(`limits.${limit}`)}
+          />
         ))}
       </Card>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  limit: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-  },
-  words: { flex: 1 },
-});
