@@ -1,5 +1,6 @@
 const WRITES_IN_FLIGHT = 2;
-const GROUP_MAX_BATCHES = 128;
+// A group's replies take one turn of the event loop, which an alarm may have to wait out.
+const GROUP_MAX_BATCHES = 64;
 const GROUP_MAX_POINTS = 2000;
 const QUEUE_MAX_BATCHES = 4000;
 const QUEUE_MAX_POINTS = 100_000;

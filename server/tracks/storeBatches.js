@@ -1,3 +1,4 @@
+import { float8Array } from "../database/float8Array.js";
 import { statement } from "../database/sql.js";
 
 const POINT_FIELDS = [
@@ -34,7 +35,7 @@ const store = statement(`
   ), stored AS (
     INSERT INTO route_points
     SELECT routes[n], seq, segment, recorded_ms, placed_ms, lat, lon, accuracy_m, altitude_m
-    FROM target, unnest($4::integer[], $5::integer[], $6::integer[], $7::bigint[], $8::bigint[],
+    FROM target, unnest($4::float8[]::integer[], $5::float8[], $6::float8[], $7::float8[], $8::float8[],
         $9::float8[], $10::float8[], $11::float8[], $12::float8[])
       AS p (n, seq, segment, recorded_ms, placed_ms, lat, lon, accuracy_m, altitude_m)
     WHERE routes[n] IS NOT NULL
@@ -54,23 +55,24 @@ const store = statement(`
   )
   SELECT string_agg(outcome, ' ' ORDER BY n) AS outcomes, (SELECT count(*) FROM announced) FROM batch`);
 
-// JSON of numbers, nulls and UUIDs is a PostgreSQL array but for its brackets, and
-// much quicker to make than the driver's own quoting.
-const arrayOf = (values) => `{${JSON.stringify(values).slice(1, -1)}}`;
-
 /** Stores `[{sessionId, routeId, points}]`, and gives each batch's outcome in order. */
 export async function storeBatches(db, batches, now) {
-  const points = batches.flatMap((batch) => batch.points);
+  const points = [];
+  const batchNumbers = [];
+  for (const [index, batch] of batches.entries()) {
+    for (const point of batch.points) {
+      points.push(point);
+      batchNumbers.push(index + 1);
+    }
+  }
   const [{ outcomes }] = await store(
     db,
     new Date(now),
-    arrayOf(batches.map(({ sessionId }) => sessionId)),
-    arrayOf(batches.map(({ routeId }) => routeId)),
-    arrayOf(
-      batches.flatMap((batch, index) => batch.points.map(() => index + 1)),
-    ),
+    batches.map(({ sessionId }) => sessionId),
+    batches.map(({ routeId }) => routeId),
+    float8Array(batchNumbers),
     ...POINT_FIELDS.map((field) =>
-      arrayOf(points.map((point) => point[field])),
+      float8Array(points.map((point) => point[field])),
     ),
   );
   return outcomes.split(" ");
