@@ -24,6 +24,10 @@ export const socketOptions = (app) => ({
   preClose: async () => app.realtime.sockets.closeAll(CLOSE.goingAway),
 });
 
+export function dropOnError() {
+  this.terminate();
+}
+
 /** A client that has stopped reading is dropped, not buffered for. */
 export function send(socket, text) {
   if (socket.bufferedAmount > UNSENT_BYTES_MAX) socket.terminate();
