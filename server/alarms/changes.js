@@ -81,6 +81,19 @@ export function repeated(alarm, { position, batteryPct }, now) {
 }
 
 /** What the second press leaves unsaid stands: nobody ticks the boxes twice. */
+function detailsAfter(alarm, { keepEarlier, peopleCount, tags }) {
+  if (keepEarlier) {
+    return {
+      tags: [...new Set([...alarm.tags, ...tags])],
+      peopleCount: Math.max(alarm.peopleCount, peopleCount),
+    };
+  }
+  return {
+    tags: tags.length > 0 ? tags : alarm.tags,
+    peopleCount: peopleCount ?? alarm.peopleCount,
+  };
+}
+
 export function pressedAgain(alarm, press, now) {
   const { position } = press;
   const fields = {
@@ -88,8 +101,7 @@ export function pressedAgain(alarm, press, now) {
     latest:
       position && isNewer(position, alarm.latest) ? position : alarm.latest,
     called112: alarm.called112 || press.called112,
-    tags: press.tags.length > 0 ? press.tags : alarm.tags,
-    peopleCount: press.peopleCount ?? alarm.peopleCount,
+    ...detailsAfter(alarm, press),
     language: press.language ?? alarm.language,
     pressCount: alarm.pressCount + 1,
     pressedAgain: true,

@@ -38,6 +38,7 @@ export const readPosition = (fields, at) =>
         accuracyM: readAccuracy(fields.accuracyM),
         altitudeM: readAltitude(fields.altitudeM),
         timestamp: new Date(at).toISOString(),
+        ...(fields.mocked === true && { mocked: true }),
       }
     : null;
 
@@ -54,6 +55,7 @@ export function readPress(body, now) {
     pressedAt: new Date(now - readAgeMs(fields.pressedAgoS)),
     statesItsAge: typeof fields.pressedAgoS === "number",
     position: readPosition(fields, now - readAgeMs(fields.fixAgeS)),
+    keepEarlier: fields.keepEarlier === true,
     called112: fields.called112 === true,
     tags: [...new Set([fields.tags].flat())].filter((tag) =>
       TAGS.includes(tag),

@@ -130,3 +130,20 @@ test("`replaces` cancels first, so the late cancel cannot end the new alarm", as
   assert.equal((await raise(person, { id: neverSent })).status, "cancelled");
   assertHas(await readAlarm(person, id), { status: "sent", version: 1 });
 });
+
+test("a second press from a blank form adds its ticks and never lowers the count", async () => {
+  const person = await server.signIn();
+  await raise(person, { tags: ["injured"], peopleCount: 4 });
+  assertHas(
+    await raise(person, { tags: ["lost"], peopleCount: 1, keepEarlier: true }),
+    { tags: ["injured", "lost"], peopleCount: 4 },
+  );
+});
+
+test("a mocked position is used and flagged, until a true one follows", async () => {
+  const person = await server.signIn();
+  const { id, latest } = await raise(person, { mocked: true });
+  assertHas(latest, { lat: SELLA_PASS.lat, mocked: true });
+  const after = await report(person, id, [{ seq: 0, ...SELLA_PASS, ageS: 0 }]);
+  assert.equal(after.latest.mocked, undefined);
+});

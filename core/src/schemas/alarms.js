@@ -11,6 +11,7 @@ import {
   described,
   integer,
   list,
+  mocked,
   number,
   object,
   oneOf,
@@ -27,6 +28,8 @@ const status = oneOf([...OPEN_STATUSES, ...ENDED_STATUSES]);
 
 export const rescueBody = object({ id: string, name: string, phone: string });
 
+const alarmPosition = orNull(object({ ...position.properties, mocked }));
+
 const event = object({
   id: uuid,
   type: oneOf([...MOVE_TYPES, "raised", "pressedAgain", "cancel"]),
@@ -36,7 +39,7 @@ const event = object({
   byUserId: uuid,
   byName: orNull(string),
   note: orNull(string),
-  position: orNull(position),
+  position: alarmPosition,
 });
 
 export const alarm = object({
@@ -50,8 +53,8 @@ export const alarm = object({
   altitudeM: orNull(number),
   positionAt: orNull(time),
   lowAccuracy: boolean,
-  latest: orNull(position),
-  confirmed: orNull(position),
+  latest: alarmPosition,
+  confirmed: alarmPosition,
   outsideItaly: orNull(boolean),
   nearBorder: boolean,
   called112: boolean,
@@ -87,6 +90,11 @@ export const press = described(
   object({
     id: uuid,
     ...positionFields,
+    mocked,
+    keepEarlier: described(
+      boolean,
+      "On a second press, add to the open alarm's tags and never lower its count",
+    ),
     called112: boolean,
     tags: list(oneOf(TAGS)),
     peopleCount: integer,
@@ -107,7 +115,7 @@ export const positionReport = object(
     positions: {
       ...list({
         description:
-          "{seq, lat, lon, accuracyM, altitudeM, ageS}. An unusable one is dropped",
+          "{seq, lat, lon, accuracyM, altitudeM, ageS, mocked?}. An unusable one is dropped",
       }),
       maxItems: POINTS_PER_REQUEST_MAX,
     },

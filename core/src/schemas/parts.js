@@ -31,6 +31,10 @@ export const positionFields = {
   accuracyM: orNull(number),
   altitudeM: orNull(number),
 };
+export const mocked = described(
+  boolean,
+  "The phone says that an app, not its GPS, gave this position",
+);
 export const position = object({ ...positionFields, timestamp: time });
 
 export const noContent = { type: "null", description: "No content" };
