@@ -2,10 +2,13 @@ import { MINUTE } from "@mountain-rescue/core/time";
 
 import { oneRow, statement } from "../database/sql.js";
 import { hash } from "./hash.js";
-import { redactorsFor } from "./redact.js";
+import { redactNotes } from "./redactNotes.js";
 
-const findLiveCase = oneRow(`
-  SELECT FROM alarms WHERE user_id = $1 AND (ended_at IS NULL OR stand_down_pending)`);
+/** The cases in which rescuers still need to know who the caller is. */
+export const LIVE_CASES =
+  "alarms WHERE (ended_at IS NULL OR stand_down_pending)";
+
+const findLiveCase = oneRow(`SELECT FROM ${LIVE_CASES} AND user_id = $1`);
 
 const blankUser = statement(`
   UPDATE users SET phone = NULL, first_name = NULL, last_name = NULL, birth_date = NULL,
@@ -26,33 +29,6 @@ const deleteBelongings = statement(
   // Years of routes are millions of points.
   { query_timeout: 5 * MINUTE },
 );
-
-const selectFreeText = statement(`
-  SELECT e.alarm_id, e.id, e.note, e.forwarded_to, a.user_id = $1 AS own
-  FROM alarm_events e JOIN alarms a ON a.id = e.alarm_id
-  WHERE e.note IS NOT NULL OR e.forwarded_to IS NOT NULL`);
-
-const updateFreeText = statement(`
-  WITH event AS (
-    UPDATE alarm_events SET note = $3, forwarded_to = $4 WHERE alarm_id = $1 AND id = $2)
-  UPDATE alarms SET forwarded_to = $4 WHERE id = $1 AND forwarded_to = $5`);
-
-async function redactNotes(connection, user) {
-  const { inOthersCases, inOwnCases } = redactorsFor(user);
-  for (const event of await selectFreeText(connection, user.id)) {
-    const redact = event.own ? inOwnCases : inOthersCases;
-    const [note, body] = [redact(event.note), redact(event.forwarded_to)];
-    if (note === event.note && body === event.forwarded_to) continue;
-    await updateFreeText(
-      connection,
-      event.alarm_id,
-      event.id,
-      note,
-      body,
-      event.forwarded_to,
-    );
-  }
-}
 
 /**
  * Erases a user whose row is locked, unless rescuers still need to know who they are.

@@ -148,6 +148,39 @@ test("it follows a cancel at once, unless a stand-down is due", async () => {
   await assertSignedOut(late);
 });
 
+test("an erasure that fails leaves the case closed, and the sweep completes it", async () => {
+  const person = await server.signIn();
+  const { id } = await raise(person);
+  await requestDeletion(person);
+  await server.db.query(
+    `ALTER TABLE users ADD CONSTRAINT fault CHECK (erased_at IS NULL) NOT VALID`,
+  );
+  assert.equal((await workCase(operator, id, "close")).status, "closed");
+  await ok(person.request("GET", "/profile"));
+
+  await server.db.query("ALTER TABLE users DROP CONSTRAINT fault");
+  await server.sweep();
+  await assertSignedOut(person);
+});
+
+test("the name is blanked in all of more than a thousand notes", async () => {
+  const { id } = await raise(await server.signIn());
+  await server.db.query(
+    `INSERT INTO alarm_events (alarm_id, id, version, type, by_user_id, note, at)
+     SELECT $1, gen_random_uuid(), n, 'note', $2, 'Con Ruben Weiß', now()
+     FROM generate_series(2, 1101) n`,
+    [id, operator.user.id],
+  );
+  await requestDeletion(
+    await server.signIn({ profile: { firstName: "Ruben", lastName: "Weiss" } }),
+  );
+  const { events } = await readAlarm(operator, id);
+  assert.deepEqual(
+    events.slice(1).map(({ note }) => note),
+    Array(1100).fill("Con [removed]"),
+  );
+});
+
 test("a new alarm that replaces the old one keeps the caller known", async () => {
   const person = await server.signIn();
   const first = await raise(person);

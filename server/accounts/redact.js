@@ -3,8 +3,9 @@ import { formatPhone } from "@mountain-rescue/core/account/phone";
 const BLANK = "[removed]";
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
-const fold = (word) =>
-  word.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase();
+// Upper case does not depend on the next letter, so a word folds alike alone and in a text.
+const fold = (text) =>
+  text.normalize("NFD").replace(/\p{M}/gu, "").toUpperCase();
 const wordsOf = (text) => (text?.match(WORD) ?? []).map(fold);
 
 /** The number in any spacing, with or without its country code. */
@@ -22,6 +23,10 @@ function datePattern(date) {
 
 /** Blanks each phrase, whatever its case and accents and whatever parts its words. */
 function blankPhrases(text, phrases) {
+  const folded = fold(text);
+  if (!phrases.some((phrase) => phrase.every((word) => folded.includes(word))))
+    return text;
+
   const found = [...text.matchAll(WORD)];
   const words = found.map(([word]) => fold(word));
   let result = "";

@@ -1,6 +1,6 @@
 import { alarm as alarmSchema } from "@mountain-rescue/core/schemas/alarms";
 
-import { eraseUnlessInCase } from "../../accounts/erase.js";
+import { eraseAfterCase } from "../../accounts/deferredErasure.js";
 import { withUserLocked } from "../../accounts/users.js";
 import { notFound, Refusal } from "../../http/errors.js";
 import { cancelPress } from "../cancelPress.js";
@@ -14,26 +14,25 @@ export default {
     summary: "Cancel one's own alarm, even before it arrives",
     response: { 200: alarmSchema },
   },
-  handler: ({ db, params, server, session }) =>
-    withUserLocked(db, session.userId, async (connection, user) => {
-      const now = server.clock.now();
-      const { alarm, foreign } = await cancelPress(
-        connection,
-        user.id,
-        params.id,
-        now,
+  async handler({ db, params: { id }, server, session }) {
+    const { alarm, foreign, user } = await withUserLocked(
+      db,
+      session.userId,
+      async (connection, user) => ({
+        user,
+        ...(await cancelPress(connection, user.id, id, server.clock.now())),
+      }),
+    );
+    if (!alarm && foreign) throw notFound();
+    if (!alarm) return { id, status: "cancelled" };
+    if (alarm.status === "closed") {
+      throw new Refusal(
+        409,
+        "alarm_ended",
+        "An operator has already closed this alarm",
       );
-      if (!alarm && foreign) throw notFound();
-      if (!alarm) return { id: params.id, status: "cancelled" };
-      if (alarm.status === "closed") {
-        throw new Refusal(
-          409,
-          "alarm_ended",
-          "An operator has already closed this alarm",
-        );
-      }
-      if (user.deletionRequestedAt)
-        await eraseUnlessInCase(connection, user, now);
-      return forUser(alarm, now);
-    }),
+    }
+    if (user.deletionRequestedAt) await eraseAfterCase(server, user.id);
+    return forUser(alarm, server.clock.now());
+  },
 };

@@ -6,8 +6,7 @@ import {
 } from "@mountain-rescue/core/schemas/alarms";
 import { SECOND } from "@mountain-rescue/core/time";
 
-import { eraseUnlessInCase } from "../../accounts/erase.js";
-import { lockUser } from "../../accounts/users.js";
+import { eraseAfterCase } from "../../accounts/deferredErasure.js";
 import { oneRow, transaction } from "../../database/sql.js";
 import { notFound, Refusal } from "../../http/errors.js";
 import { moved } from "../changes.js";
@@ -53,14 +52,7 @@ async function apply(connection, id, move, clock) {
   if (changed === before) return { before, after: before };
 
   await saveAlarm(connection, changed);
-  if (caller.awaitsErasure) {
-    await eraseUnlessInCase(
-      connection,
-      await lockUser(connection, caller.id),
-      now,
-    );
-  }
-  return { before, after: await findCase(connection, id) };
+  return { before, after: await findCase(connection, id), caller };
 }
 
 export default {
@@ -72,9 +64,10 @@ export default {
     body: moveSchema,
     response: { 200: alarmSchema },
   },
-  async handler({ body, db, params, server: { clock, metrics }, session }) {
+  async handler({ body, db, params, server, session }) {
+    const { clock, metrics } = server;
     const move = { ...readMove(body, clock.now()), byUserId: session.userId };
-    const { before, after } = await transaction(db, (connection) =>
+    const { before, after, caller } = await transaction(db, (connection) =>
       apply(connection, params.id, move, clock),
     );
     if (isUnacknowledged(before.status) && after.status === "acknowledged") {
@@ -82,6 +75,8 @@ export default {
         (after.updatedAt - after.createdAt) / SECOND,
       );
     }
-    return forOperator(after, clock.now());
+    if (!caller?.awaitsErasure) return forOperator(after, clock.now());
+    await eraseAfterCase(server, caller.id);
+    return forOperator(await findCase(db, params.id), clock.now());
   },
 };
