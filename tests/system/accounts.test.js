@@ -64,9 +64,27 @@ test("what is unsent waits, hidden from another account, for the same person", a
   assert.equal(phone.alarm().status, "sent");
 });
 
-test("a sign-out leaves no uploaded route or position on the phone", async () => {
+test("what a deleted account left goes when its number signs in again", async () => {
+  const phone = await joinPhone(server);
+  const { number } = phone;
+  phone.link.fault = FAULTS.offline;
+  await record(phone, "Unsent");
+  await phone.press();
+  await phone.session.signOut();
+  const portal = await joinPhone(server, { number, client: "portal" });
+  await portal.session.requestDeletion();
+
+  phone.link.fault = FAULTS.none;
+  await signIn(server, phone, number);
+  await phone.session.signOut();
+  assert.equal(await rowsOn(phone), 0);
+});
+
+test("a sign-out leaves no uploaded route, ended alarm or position on the phone", async () => {
   const phone = await joinPhone(server);
   await record(phone, "Sent");
+  await phone.press();
+  await phone.cancel();
   await phone.session.signOut();
   assert.equal(await rowsOn(phone), 0);
 });

@@ -4,7 +4,11 @@ import { createFixes } from "./createFixes.js";
 import { NOT_RECORDING } from "./routes/createRecorder.js";
 import { NO_ROUTES_LOADED } from "./routes/createRouteList.js";
 import { createDatabase } from "./storage/createDatabase.js";
-import { forgetEverything, forgetWhatIsSent } from "./storage/forget.js";
+import {
+  forgetDeletedAccounts,
+  forgetEverything,
+  forgetWhatIsSent,
+} from "./storage/forget.js";
 import { createEmitter } from "./support/emitter.js";
 import { createFacade } from "./support/facade.js";
 import { watchClock } from "./support/watchedClock.js";
@@ -57,34 +61,43 @@ export function createEngine({ openDatabase, ...given }) {
     }
   }
 
-  function closeAccount({ userId }, signedOutReason) {
-    account.close();
-    const forget =
-      signedOutReason === "deleted" ? forgetEverything : forgetWhatIsSent;
-    withSql((sql) => forget(sql, userId)).catch(({ message }) =>
-      log.error("The account's data was not erased", { message }),
+  const erase = (forget, whose) =>
+    withSql((sql) => forget(sql, whose)).catch(({ message }) =>
+      log.error("An account's data was not erased", { message }),
     );
+
+  function openAccount(whose) {
+    const opened = createAccount({
+      ...given,
+      ...whose,
+      clock,
+      withSql,
+      lastFix,
+      onPoint: points.emit,
+      onDemands: setDemands,
+    });
+    opened.ready.then(() => erase(forgetDeletedAccounts, whose));
+    return opened;
+  }
+
+  function closeAccount(signedOutReason) {
+    account.close();
+    const isDeleted = signedOutReason === "deleted";
+    erase(isDeleted ? forgetEverything : forgetWhatIsSent, owner);
   }
 
   function followSession() {
     const { phase, user, signInId, signedOutReason } = session.getState();
-    const next = user?.role === "user" ? { userId: user.id, signInId } : null;
+    const next =
+      user?.role === "user"
+        ? { userId: user.id, phone: user.phone, signInId }
+        : null;
     if (phase === "loading" || (next && next.signInId === owner?.signInId))
       return;
 
-    if (owner) closeAccount(owner, signedOutReason);
+    if (owner) closeAccount(signedOutReason);
     owner = next;
-    account =
-      owner &&
-      createAccount({
-        ...given,
-        ...owner,
-        clock,
-        withSql,
-        lastFix,
-        onPoint: points.emit,
-        onDemands: setDemands,
-      });
+    account = owner && openAccount(owner);
     if (!account) setDemands({ alarm: false, route: false });
     attachAlarm(account?.alarm);
     attachRecorder(account?.recorder);

@@ -25,7 +25,7 @@ export const tokenOf = ({ role = "user", issuedAt }) =>
  * "METHOD /path", for replies that the real server would not give on demand.
  */
 export async function scriptedPhone({ role = "user", client } = {}) {
-  const user = { id: "anna", role };
+  const user = { id: "anna", phone: "+393331234567", role };
   const clock = createTestClock();
   const answers = {
     "POST /auth/sms/verify": () =>
@@ -39,7 +39,7 @@ export async function scriptedPhone({ role = "user", client } = {}) {
       answers[`${request.method} ${request.path}`](request),
   });
   const phone = await createTestPhone({ clock, network: link, client });
-  await phone.session.verifyCode("+393331234567", "123456");
+  await phone.session.verifyCode(user.phone, "123456");
   await link.settle();
   return Object.assign(phone, { link, answers, user });
 }
