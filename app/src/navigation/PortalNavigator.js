@@ -1,14 +1,13 @@
-import { hasProfile } from "@mountain-rescue/core/account/profile";
 import { useTranslation } from "react-i18next";
 
-import Privacy from "~/scenes/Privacy";
+import useHasProfile from "~/hooks/useHasProfile";
 import Profile from "~/scenes/Profile";
 import RouteDetail from "~/scenes/RouteDetail";
 import Routes from "~/scenes/Routes";
-import { useSession } from "~/stores";
 
 import Header from "./Header";
-import Navigation, { Stack } from "./Navigation";
+import Navigation from "./Navigation";
+import { privacyScreen, tabsScreen, titledScreen } from "./screens";
 import TabNavigator from "./TabNavigator";
 
 const TABS = { Routes, Profile };
@@ -26,7 +25,7 @@ const PATHS = {
 
 function Start() {
   const { t } = useTranslation();
-  const isSetUp = useSession(({ user }) => Boolean(user) && hasProfile(user));
+  const isSetUp = useHasProfile();
   if (isSetUp) return <TabNavigator scenes={TABS} />;
   return (
     <>
@@ -37,24 +36,11 @@ function Start() {
 }
 
 export default function PortalNavigator() {
-  const { t } = useTranslation();
   return (
     <Navigation paths={PATHS}>
-      <Stack.Screen
-        name="Tabs"
-        component={Start}
-        options={{ headerShown: false }}
-      />
-      <Stack.Screen
-        name="RouteDetail"
-        component={RouteDetail}
-        options={{ title: t("screens.route") }}
-      />
-      <Stack.Screen
-        name="Privacy"
-        component={Privacy}
-        options={{ title: t("screens.privacy") }}
-      />
+      {tabsScreen(Start)}
+      {titledScreen("RouteDetail", RouteDetail, "route")}
+      {privacyScreen()}
     </Navigation>
   );
 }

@@ -1,6 +1,7 @@
 import { useSession } from "~/stores";
 
 import ConsoleNavigator from "./ConsoleNavigator";
+import RoleLost from "./RoleLost";
 import SignInNavigator from "./SignInNavigator";
 
 /**
@@ -9,8 +10,13 @@ import SignInNavigator from "./SignInNavigator";
  */
 export default function RootNavigator({ UserNavigator }) {
   const phase = useSession((session) => session.phase);
-  const role = useSession((session) => session.user?.role);
+  const isOperator = useSession(({ user }) => user?.role === "operator");
 
   if (phase !== "signedIn") return <SignInNavigator />;
-  return role === "operator" ? <ConsoleNavigator /> : <UserNavigator />;
+  return (
+    <>
+      {isOperator ? <ConsoleNavigator /> : <UserNavigator />}
+      <RoleLost isOperator={isOperator} />
+    </>
+  );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import Privacy from "~/scenes/Privacy";
 import Welcome from "~/scenes/Welcome";
 
 import Navigation, { Stack } from "./Navigation";
+import { privacyScreen } from "./screens";
 
 export default function SignInNavigator() {
   const { t } = useTranslation();
@@ -14,11 +14,7 @@ export default function SignInNavigator() {
         component={Welcome}
         options={{ title: t("appName") }}
       />
-      <Stack.Screen
-        name="Privacy"
-        component={Privacy}
-        options={{ title: t("screens.privacy") }}
-      />
+      {privacyScreen()}
     </Navigation>
   );
 }

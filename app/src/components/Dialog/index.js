@@ -9,8 +9,9 @@ import { createStyles, radius } from "~/theme";
 
 /**
  * A question with one action; mount it to open it. `confirm` holds the props
- * of that action's Button. The system's modal keeps the focus inside, and a tap
- * outside does not dismiss it, so nothing typed is lost by accident.
+ * of that action's Button, and a mere notice has none. The system's modal keeps
+ * the focus inside, and a tap outside does not dismiss it, so nothing typed is
+ * lost by accident.
  */
 export default function Dialog({
   title,
@@ -52,7 +53,7 @@ export default function Dialog({
           </ScrollView>
           <View style={styles.actions}>
             <Problem message={problem} />
-            <Button testID="dialog-confirm" {...confirm} />
+            {confirm && <Button testID="dialog-confirm" {...confirm} />}
             <Button
               testID="dialog-dismiss"
               mode="outlined"

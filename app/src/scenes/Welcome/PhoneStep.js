@@ -19,11 +19,12 @@ export default function PhoneStep({ onSent }) {
     onSent(phone);
   });
 
-  function submit() {
+  const withPhone = (next) => () => {
     const phone = normalizePhone(typed, country.cca2);
     setInvalid(!phone);
-    if (phone) request.run(phone);
-  }
+    if (phone) next(phone);
+  };
+  const submit = withPhone(request.run);
 
   return (
     <>
@@ -44,6 +45,15 @@ export default function PhoneStep({ onSent }) {
         onPress={submit}
         testID="sign-in-send"
       />
+      {/* On a weak link the SMS may arrive though the reply does not. */}
+      {request.problem && (
+        <Button
+          mode="outlined"
+          label={t("haveCode")}
+          onPress={withPhone(onSent)}
+          testID="sign-in-have-code"
+        />
+      )}
     </>
   );
 }
