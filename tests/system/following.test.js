@@ -84,6 +84,28 @@ test("a second press keeps the case and needs the operator again", async () => {
   assert.equal(phone.alarm().untaken, true);
 });
 
+test("a press from a blank form adds to an open alarm that the phone had not seen", async () => {
+  const [first, id] = await openAlarm();
+  const second = await joinPhone(server, { number: first.number });
+  const blank = { tags: ["lost"], peopleCount: 1, keepEarlier: true };
+  await second.press(blank);
+  const { tags, peopleCount } = await read(`/alarms/${id}`);
+  assert.deepEqual([tags, peopleCount], [["injured", "lost"], 2]);
+});
+
+test("a position that another app supplied is sent, and flagged", async () => {
+  const phone = await joinPhone(server);
+  await phone.fix({ mocked: true });
+  await phone.press();
+  const latest = async () => (await read(`/alarms/${phone.alarm().id}`)).latest;
+  assert.equal((await latest()).mocked, true);
+
+  await phone.clock.advance(15 * SECOND - 1);
+  await phone.fix();
+  await phone.clock.advance(1);
+  assert.equal((await latest()).mocked, undefined);
+});
+
 test("send, cancel, send gives two alarms, the second open", async () => {
   const [phone, id] = await openAlarm();
   await phone.cancel();

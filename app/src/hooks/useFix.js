@@ -32,7 +32,7 @@ export default function useFix() {
   if (quality === "fix" && fix.timestamp > waitingSince) {
     setWaitingSince(fix.timestamp);
   }
-  const gaveUp = now - waitingSince >= GIVE_UP_AFTER_MS;
+  const gaveUp = quality !== "fix" && now - waitingSince >= GIVE_UP_AFTER_MS;
 
   return { fix, quality, isStale, ageMs, gaveUp };
 }

@@ -33,6 +33,12 @@ const pad = (count) => String(count).padStart(2, "0");
 export const dayOf = (date) =>
   `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
 
+/** The time, with the date unless it is today's: a bare time would pass for recent. */
+export const formatMoment = (at, now) =>
+  dayOf(new Date(at)) === dayOf(new Date(now))
+    ? formatTime(at)
+    : formatDateTime(at);
+
 /** A YYYY-MM-DD day, which belongs to no time zone. */
 export const formatDay = (day) => day.split("-").reverse().join("/");
 

@@ -21,3 +21,7 @@ export function reportAccess(access) {
 
 export const canLocate = ({ foreground }) =>
   foreground === "granted" || foreground === "approximate";
+
+/** False until the settings have been read, unlike `!canLocate`. */
+export const cannotLocate = (access) =>
+  access.foreground !== "unknown" && !canLocate(access);

@@ -42,6 +42,11 @@ export default function Coordinates({
                 .filter(Boolean)
                 .join(" · ")}
             </Text>
+            {fix.mocked && (
+              <Text variant="label" tone="warning">
+                {t("gps.mocked")}
+              </Text>
+            )}
           </>
         )}
         {quality && quality !== "fix" && (

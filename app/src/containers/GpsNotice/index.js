@@ -4,16 +4,16 @@ import Banner from "~/components/Banner";
 import { formatAgo } from "~/i18n/format";
 
 /** Why a position is not to be trusted yet. Takes what `useFix` returns. */
-export default function GpsNotice({ quality, gaveUp, isStale, ageMs }) {
+export default function GpsNotice({ fix, quality, gaveUp, isStale, ageMs }) {
   const { t } = useTranslation();
-  if (quality === "fix") return null;
-
   const progress = t(quality === "weak" ? "gps.improving" : "gps.searching");
   const lines = [
     gaveUp && t("gps.noFix"),
     isStale && t("gps.lastKnown", { ago: formatAgo(ageMs) }),
-    (!gaveUp || quality === "weak") && progress,
+    fix?.mocked && t("gps.mocked"),
+    (quality === "weak" || (quality === "none" && !gaveUp)) && progress,
   ].filter(Boolean);
+  if (lines.length === 0) return null;
 
   return (
     <Banner

@@ -8,11 +8,12 @@ const STORAGE_GRACE_MS = 300;
 // Keeps a request under 1 kB.
 const POSITIONS_PER_REQUEST = 6;
 
-const placeOf = ({ lat, lon, accuracyM, altitudeM }) => ({
+const placeOf = ({ lat, lon, accuracyM, altitudeM, mocked }) => ({
   lat,
   lon,
   accuracyM,
   altitudeM,
+  mocked,
 });
 const NO_PLACE = { lat: null, lon: null, accuracyM: null };
 

@@ -1,4 +1,4 @@
-import { MINUTE } from "@mountain-rescue/core/time";
+import { DAY, MINUTE, SECOND } from "@mountain-rescue/core/time";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import {
@@ -21,6 +21,7 @@ const alarmIn = (phase, status = "pending") => ({
   status,
   attempts: 3,
   checkedAt: Date.now(),
+  lastPressedAt: Date.now(),
   details: { called112: true, tags: [], peopleCount: 1 },
   timeline: [{ status, at: Date.now() }],
 });
@@ -32,10 +33,9 @@ async function press(testID) {
 
 function open(state) {
   const alarm = Object.fromEntries(
-    ["holdBegan", "holdReleased", "press", "retry", "cancel"].map((name) => [
-      name,
-      jest.fn(),
-    ]),
+    ["holdBegan", "holdReleased", "press", "retry", "cancel", "dismiss"].map(
+      (name) => [name, jest.fn()],
+    ),
   );
   renderApp({ fix: fixAt(46.4983, 11.8106), ...state, services: { alarm } });
   return alarm;
@@ -64,7 +64,7 @@ test("a five-second hold sends what was ticked", async () => {
   await hold(State.BEGAN, State.ACTIVE, State.END);
   expect(alarm.holdBegan).toHaveBeenCalled();
   expect(alarm.press.mock.calls).toEqual([
-    [{ called112: true, tags: ["injured"], peopleCount: 2 }],
+    [{ called112: true, tags: ["injured"], peopleCount: 2, keepEarlier: true }],
   ]);
 });
 
@@ -86,10 +86,55 @@ test("Call 112 now opens the dialler and does not count as a call", async () => 
   expect(phone.opened).toEqual(["tel:112"]);
 });
 
-test("San Marino is abroad, and an old position shows its age", async () => {
-  await openStep2({ fix: fixAt(43.9356, 12.4473, 40.5 * MINUTE) });
+test("San Marino is abroad", async () => {
+  await openStep2({ fix: fixAt(43.9356, 12.4473) });
   expect(await screen.findByText("You are outside Italy")).toBeOnTheScreen();
+});
+
+test("an old position shows its age, and is no proof of being abroad", async () => {
+  await openStep2({ fix: fixAt(43.9356, 12.4473, 40.5 * MINUTE) });
+  expect(await screen.findByText("You may be outside Italy")).toBeOnTheScreen();
   expect(screen.getByText("Last known position, 40 min ago")).toBeOnTheScreen();
+});
+
+test("a position that another app supplied says so", async () => {
+  await openStep2({ fix: { ...fixAt(46.4983, 11.8106), mocked: true } });
+  expect(screen.getByText(/set by another app/)).toBeOnTheScreen();
+});
+
+test("a hold that loses its screen is released", async () => {
+  const alarm = await openStep2();
+  act(() => getByGestureTestId("alarm-hold").handlers.onBegin());
+  await press("header-back");
+  expect(alarm.holdReleased).toHaveBeenCalled();
+  expect(alarm.press).not.toHaveBeenCalled();
+});
+
+test("sending again starts from what the centre was told, and may lower it", async () => {
+  const details = { called112: true, tags: ["lost"], peopleCount: 3 };
+  const alarm = open({ alarm: { ...alarmIn("open", "sent"), details } });
+  expect(await screen.findByTestId("alarm-told")).toHaveTextContent(
+    /Lost · 3 people/,
+  );
+  await press("alarm-press-again");
+  await press("alarm-people-fewer");
+  await hold(State.BEGAN, State.ACTIVE, State.END);
+  expect(alarm.press.mock.calls).toEqual([[{ ...details, peopleCount: 2 }]]);
+});
+
+test("an alarm that ended days ago shows its date, and lends nothing to the next", async () => {
+  const at = Date.now() - 3 * DAY;
+  const alarm = open({
+    alarm: {
+      ...alarmIn("ended", "cancelled"),
+      lastPressedAt: at,
+      timeline: [{ status: "cancelled", at }],
+    },
+  });
+  expect(await screen.findByText(/^\d\d\/\d\d\/\d{4}/)).toBeOnTheScreen();
+  await press("alarm-send-again");
+  expect(alarm.dismiss).toHaveBeenCalled();
+  expect(screen.queryByTestId("alarm-step-2")).toBeNull();
 });
 
 test("an unsent alarm opens at once, keeps the screen on and offers an SMS", async () => {
@@ -107,6 +152,10 @@ test("an unsent alarm opens at once, keeps the screen on and offers an SMS", asy
 test("an open alarm shows without location permission, and Cancel asks first", async () => {
   phone.foreground = "refused";
   const alarm = open({ alarm: alarmIn("open", "acknowledged") });
+  expect(await screen.findByTestId("location-refused")).toBeOnTheScreen();
+  expect(screen.getByTestId("alarm-sharing")).toHaveTextContent(
+    /no new position/,
+  );
   await press("alarm-cancel");
   expect(alarm.cancel).not.toHaveBeenCalled();
   await press("dialog-confirm");
@@ -121,4 +170,16 @@ test("a status that the server has not confirmed lately says so", async () => {
     },
   });
   expect(await screen.findByText(/Last news: 5 min ago/)).toBeOnTheScreen();
+});
+
+// Last, because screens drawn after the fake timers are taken away never settle.
+test("the minute without a fix is counted across the steps", async () => {
+  jest.useFakeTimers();
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  open({ fix: null });
+  await press("home-alarm");
+  await wait(40 * SECOND);
+  await press("alarm-called-yes");
+  await wait(22 * SECOND);
+  expect(screen.getByText("No GPS fix – move to open sky")).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import useCall, { EMERGENCY_NUMBER } from "~/hooks/useCall";
 
 import Whereabouts from "./Whereabouts";
 
-export default function AskAbout112({ onAnswer }) {
+export default function AskAbout112({ gps, onAnswer }) {
   const { t } = useTranslation("alarm");
   const call = useCall();
   const answers = (
@@ -38,7 +38,7 @@ export default function AskAbout112({ onAnswer }) {
         {t("called.question")}
       </Text>
       <Text>{t("called.why")}</Text>
-      <Whereabouts />
+      <Whereabouts gps={gps} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { TAGS } from "@mountain-rescue/core/alarm/status";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -21,7 +21,7 @@ const TAG_ICONS = {
 };
 
 /** Step 2. Everything has a default, so the hold alone is enough. */
-export default function Send({ draft, onSend, onBack }) {
+export default function Send({ gps, draft, onSend, onBack }) {
   const { t } = useTranslation("alarm");
   const { alarm } = useServices();
   const [details, setDetails] = useState(draft);
@@ -33,6 +33,10 @@ export default function Send({ draft, onSend, onBack }) {
       ),
     });
 
+  // A hold that loses its screen never reports its end, and would keep the GPS
+  // on and the uploads waiting.
+  useEffect(() => () => void alarm.holdReleased(), [alarm]);
+
   const hold = (
     <HoldButton
       onHoldStart={alarm.holdBegan}
@@ -43,7 +47,7 @@ export default function Send({ draft, onSend, onBack }) {
 
   return (
     <Screen footer={hold} testID="alarm-step-2">
-      <Whereabouts />
+      <Whereabouts gps={gps} />
       {!draft.called112 && (
         <ChoiceRow
           icon="phone-check"

@@ -16,7 +16,7 @@ import TextContactButton from "./TextContactButton";
 import Timeline from "./Timeline";
 import Whereabouts from "./Whereabouts";
 
-export default function Status({ current, onSendAgain, onDone }) {
+export default function Status({ gps, current, onSendAgain, onDone }) {
   const { t } = useTranslation("alarm");
   const { alarm } = useServices();
   const call = useCall();
@@ -75,7 +75,7 @@ export default function Status({ current, onSendAgain, onDone }) {
         />
       )}
       {isUnsent && <TextContactButton />}
-      {phase !== "ended" && <Whereabouts />}
+      {phase !== "ended" && <Whereabouts gps={gps} />}
       <Timeline current={current} />
       {phase === "open" && (
         <OpenAdvice current={current} onSendAgain={onSendAgain} />

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
-import { formatTime } from "~/i18n/format";
+import { formatMoment } from "~/i18n/format";
 import { canComposeSms, composeSms } from "~/lib/sms-composer";
 import { useFixes, useSession } from "~/stores";
 
@@ -23,7 +23,7 @@ export default function TextContactButton() {
     const text = fix
       ? t("sms.withPosition", {
           position: formatDecimal(fix),
-          time: formatTime(fix.timestamp),
+          time: formatMoment(fix.timestamp, Date.now()),
         })
       : t("sms.withoutPosition");
     composeSms(contact, text);

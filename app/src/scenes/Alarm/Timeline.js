@@ -1,43 +1,36 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Card from "~/components/Card";
-import Icon from "~/components/Icon";
+import IconLine from "~/components/IconLine";
 import Text from "~/components/Text";
+import useNow from "~/hooks/useNow";
 import { alarmStep } from "~/i18n/alarmHeadline";
-import { formatTime } from "~/i18n/format";
+import { formatMoment } from "~/i18n/format";
+
+const UNDER_WAY = { icon: "upload", tone: "neutral" };
+const DONE = { icon: "check-circle", tone: "success" };
 
 /** Only the steps that have happened: the screen promises none to come. */
 export default function Timeline({ current }) {
   const { t } = useTranslation("alarm");
+  const now = useNow();
   return (
     <Card title={t("timeline")}>
       {current.timeline.map(({ status, at }, index) => (
-        <View key={index} style={styles.step}>
-          {status === "pending" ? (
-            <Icon name="upload" tone="neutral" />
-          ) : (
-            <Icon name="check-circle" tone="success" />
-          )}
-          <Text style={styles.words} testID="alarm-step">
-            {alarmStep(status, current)}
+        <IconLine
+          key={index}
+          {...(status === "pending" ? UNDER_WAY : DONE)}
+          text={alarmStep(status, current)}
+          testID="alarm-step"
+        >
+          <Text variant="label" tone="muted" style={styles.time}>
+            {formatMoment(at, now).replace(", ", "\n")}
           </Text>
-          <Text variant="label" tone="muted">
-            {formatTime(at)}
-          </Text>
-        </View>
+        </IconLine>
       ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  step: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-  },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ time: { textAlign: "right" } });

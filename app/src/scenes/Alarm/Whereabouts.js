@@ -4,25 +4,24 @@ import Banner from "~/components/Banner";
 import Coordinates from "~/containers/Coordinates";
 import useBorder from "~/geodata/useBorder";
 import useNearestPlace from "~/geodata/useNearestPlace";
-import useFix from "~/hooks/useFix";
 
 /** Heads every step: the position, and a warning if it is abroad. */
-export default function Whereabouts() {
+export default function Whereabouts({ gps }) {
   const { t } = useTranslation("alarm");
-  const position = useFix();
-  const border = useBorder(position.fix);
-  const place = useNearestPlace(position.fix);
+  const border = useBorder(gps.fix);
+  const place = useNearestPlace(gps.fix);
+  const isInDoubt = gps.isStale || border?.nearBorder;
   return (
     <>
       {border?.inItaly === false && (
         <Banner
           tone="warning"
-          title={t("abroad.title")}
+          title={t(isInDoubt ? "abroad.maybe" : "abroad.title")}
           message={t("abroad.message")}
           testID="alarm-border-warning"
         />
       )}
-      <Coordinates {...position} place={place} />
+      <Coordinates {...gps} place={place} />
     </>
   );
 }

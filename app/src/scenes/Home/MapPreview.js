@@ -10,7 +10,7 @@ import Map from "~/containers/Map";
 import useNearestPlace from "~/geodata/useNearestPlace";
 import useLastFix from "~/hooks/useLastFix";
 import { formatAgo } from "~/i18n/format";
-import { canLocate, locationAccess } from "~/permissions/accessStore";
+import { cannotLocate, locationAccess } from "~/permissions/accessStore";
 import { TOUCH_SIZE, createStyles, radius } from "~/theme";
 
 export default function MapPreview({ onPress }) {
@@ -18,10 +18,7 @@ export default function MapPreview({ onPress }) {
   const { t } = useTranslation("home");
   const { fix, isStale, ageMs } = useLastFix();
   const place = useNearestPlace(fix);
-  const needsAccess = useStore(
-    locationAccess,
-    (access) => access.foreground !== "unknown" && !canLocate(access),
-  );
+  const needsAccess = useStore(locationAccess, cannotLocate);
   const markers = useMemo(
     () =>
       fix ? [{ ...fix, id: "user", kind: isStale ? "stale" : "user" }] : [],
