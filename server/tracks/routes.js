@@ -1,9 +1,10 @@
 import { readRouteName } from "@mountain-rescue/core/track/routeName";
-import { figuresOf } from "@mountain-rescue/core/track/figures";
+import { addPoint, emptyFigures } from "@mountain-rescue/core/track/figures";
 
 import { oneRow, select, statement } from "../database/sql.js";
 import { invalid, notFound, Refusal } from "../http/errors.js";
 import { readText, readTime } from "../http/input.js";
+import { pointPages } from "./pointPages.js";
 
 export const ROUTE = select("routes", [
   "id",
@@ -29,11 +30,6 @@ const updateFigures = statement(`
   UPDATE routes SET figured_points = $2, distance_m = $3, ascent_m = $4, duration_s = $5
   WHERE id = $1 AND figured_points < $2 AND deleted_at IS NULL`);
 
-/** A route's points in order, as core takes them. */
-export const pointsOf = statement(`
-  SELECT ${select("p", ["seq", "segment", "lat", "lon", "accuracyM", "altitudeM"])}, recorded_ms AS timestamp
-  FROM route_points p WHERE route_id = $1 ORDER BY seq`);
-
 export const routeDeleted = () =>
   new Refusal(410, "route_deleted", "This route was deleted");
 
@@ -51,9 +47,10 @@ export const lockOwnRoute = async (connection, id, userId) =>
 
 async function currentFigures(db, route) {
   if (route.figuredPoints === route.pointCount) return route;
-  const { pointCount, distanceM, ascentM, durationS } = figuresOf(
-    await pointsOf(db, route.id),
-  );
+  let figures = emptyFigures();
+  for await (const points of pointPages(db, route.id))
+    figures = points.reduce(addPoint, figures);
+  const { pointCount, distanceM, ascentM, durationS } = figures;
   await updateFigures(db, route.id, pointCount, distanceM, ascentM, durationS);
   return { pointCount, distanceM, ascentM, durationS };
 }

@@ -47,23 +47,15 @@ const selectNewPositions = statement(`
   SELECT ${ALARM_POSITION}, a.id AS "alarmId" FROM ${WATCHABLE_POSITIONS}
   WHERE a.id = $1 AND p.press = $2 AND p.seq = ANY ($3) ORDER BY p.at`);
 
-const present = ({
-  lat,
-  lon,
-  accuracyM,
-  altitudeM,
-  ms,
-  alarmId,
-  routeId,
-  segment,
-}) => ({
-  ...(alarmId && { alarmId }),
-  ...(routeId && { routeId, segment }),
-  lat,
-  lon,
-  accuracyM,
-  altitudeM,
-  timestamp: new Date(ms).toISOString(),
+const present = (row) => ({
+  alarmId: row.alarmId ?? undefined,
+  routeId: row.routeId ?? undefined,
+  segment: row.segment ?? undefined,
+  lat: row.lat,
+  lon: row.lon,
+  accuracyM: row.accuracyM,
+  altitudeM: row.altitudeM,
+  timestamp: new Date(row.ms).toISOString(),
 });
 
 /** Route points and alarm positions as one track, oldest first. */

@@ -1,8 +1,18 @@
+import { Readable } from "node:stream";
+
 import { routeFileName } from "@mountain-rescue/core/gpx/fileName";
-import { writeGpx } from "@mountain-rescue/core/gpx/writeGpx";
+import { createGpxWriter } from "@mountain-rescue/core/gpx/writeGpx";
 import contentDisposition from "content-disposition";
 
-import { findOwnRoute, pointsOf } from "../routes.js";
+import { pointPages } from "../pointPages.js";
+import { findOwnRoute } from "../routes.js";
+
+async function* gpxOf(name, pages) {
+  const writer = createGpxWriter(name);
+  yield writer.start;
+  for await (const points of pages) yield writer.add(points);
+  yield writer.end();
+}
 
 export default {
   method: "GET",
@@ -10,12 +20,11 @@ export default {
   schema: { summary: "Download one's own route as GPX 1.1" },
   async handler({ db, params, session }, reply) {
     const { id, name } = await findOwnRoute(db, params.id, session.userId);
-    const gpx = writeGpx({ name, points: await pointsOf(db, id) });
     const fileName = routeFileName(name, "gpx");
     const fallback = fileName.replace(/[^ -~]/gu, "_");
     return reply
       .type("application/gpx+xml; charset=utf-8")
       .header("content-disposition", contentDisposition(fileName, { fallback }))
-      .send(gpx);
+      .send(Readable.from(gpxOf(name, pointPages(db, id))));
   },
 };

@@ -1,7 +1,21 @@
+import { Readable } from "node:stream";
+
 import { list } from "@mountain-rescue/core/schemas/parts";
 import { point } from "@mountain-rescue/core/schemas/routes";
 
-import { findOwnRoute, pointsOf } from "../routes.js";
+import { pointPages } from "../pointPages.js";
+import { findOwnRoute } from "../routes.js";
+
+async function* jsonOf(pages) {
+  let before = "[";
+  for await (const points of pages) {
+    for (const one of points)
+      one.timestamp = new Date(one.timestamp).toISOString();
+    yield before + JSON.stringify(points).slice(1, -1);
+    before = ",";
+  }
+  yield before === "[" ? "[]" : "]";
+}
 
 export default {
   method: "GET",
@@ -10,12 +24,10 @@ export default {
     summary: "Read all points of one's own route, by seq",
     response: { 200: list(point) },
   },
-  async handler({ db, params, session }) {
+  async handler({ db, params, session }, reply) {
     const route = await findOwnRoute(db, params.id, session.userId);
-    const points = await pointsOf(db, route.id);
-    return points.map((row) => ({
-      ...row,
-      timestamp: new Date(row.timestamp),
-    }));
+    return reply
+      .type("application/json; charset=utf-8")
+      .send(Readable.from(jsonOf(pointPages(db, route.id))));
   },
 };

@@ -1,0 +1,48 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { writeGpx } from "@mountain-rescue/core/gpx/writeGpx";
+import { figuresOf } from "@mountain-rescue/core/track/figures";
+
+import { startServerForFile } from "../testing/startServerForFile.js";
+import {
+  assertHas,
+  ok,
+  pointAt,
+  startRoute,
+  upload,
+} from "../testing/steps.js";
+
+const { clock, server } = await startServerForFile();
+const walker = await server.signIn();
+
+// Around the size of the pages in which the server reads a route.
+for (const length of [0, 1000, 2001]) {
+  test(`a route of ${length} points comes back whole, as JSON, GPX and figures`, async () => {
+    const { id, name } = await startRoute(walker);
+    const points = Array.from({ length }, (_, seq) =>
+      pointAt(seq, clock.iso(seq * 1000), {
+        segment: Math.floor(seq / 2000),
+        altitudeM: seq % 7 ? 2000 + seq : null,
+      }),
+    );
+    for (let from = 0; from < length; from += 700)
+      await ok(upload(walker, id, points.slice(from, from + 700)));
+
+    const read = (part) => ok(walker.request("GET", `/routes/${id}${part}`));
+    assert.deepEqual(await read("/points"), points);
+    assert.equal(await read("/gpx"), writeGpx({ name, points }));
+    const { distanceM, ascentM, durationS } = figuresOf(
+      points.map((point) => ({
+        ...point,
+        timestamp: Date.parse(point.timestamp),
+      })),
+    );
+    assertHas(await read(""), {
+      distanceM,
+      ascentM,
+      durationS,
+      pointCount: length,
+    });
+  });
+}
