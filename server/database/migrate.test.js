@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 
@@ -26,7 +27,11 @@ for (const release of RELEASES) {
       clock: { now: () => now },
     });
     t.after(() => server.stop().then(database.stop));
-    for (const { token, path, body } of replies)
-      assertHas(await ok(createClient(server.url, token)("GET", path)), body);
+    for (const { token, path, body } of replies) {
+      const reply = await ok(createClient(server.url, token)("GET", path));
+      const [items, expected] = [[reply].flat(), [body].flat()];
+      assert.equal(items.length, expected.length, path);
+      items.forEach((item, index) => assertHas(item, expected[index]));
+    }
   });
 }

@@ -21,8 +21,10 @@ function broadcast(peers, event, data) {
 export function createDeliveries({ alarmDb, clock, db, rightOfWay }, sockets) {
   const deliverPoints = (read) => async (notice) => {
     if (sockets.operators().length === 0) return;
-    const points = await read(db, notice, clock.now());
-    const operators = await sockets.admitted(db, sockets.operators());
+    const [points, operators] = await Promise.all([
+      read(db, notice, clock.now()),
+      sockets.admitted(db, sockets.operators()),
+    ]);
     for (const point of points) broadcast(operators, "track:point", point);
   };
 
