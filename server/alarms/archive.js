@@ -10,28 +10,26 @@ const SELECT_RECORDS = `
       FROM case_reads r JOIN users u ON u.id = r.operator_id WHERE r.alarm_id = a.id) r) AS reads
   FROM alarms a`;
 
-const selectPage = statement(`${SELECT_RECORDS}
-  WHERE a.id = ANY ($1) ${OLDEST_FIRST}`);
-const selectIds = statement(`SELECT id FROM alarms a ${OLDEST_FIRST}`);
 const PAGE_SIZE = 2000;
 
-const recordsOf = async (db, ids) =>
-  (await selectPage(db, ids)).map((row) => ({
-    ...forOperator(row, Date.now()),
-    reads: row.reads.map((read) => ({ ...read, at: new Date(read.at) })),
-  }));
+const selectOne = statement(`${SELECT_RECORDS} WHERE a.id = $1`);
+const selectPage = statement(`${SELECT_RECORDS}
+  WHERE $1::uuid IS NULL
+    OR (a.created_at, a.arrival) > (SELECT created_at, arrival FROM alarms WHERE id = $1)
+  ${OLDEST_FIRST} LIMIT ${PAGE_SIZE}`);
 
-/** Every alarm, oldest first, with its events and who read its case. */
-export async function listAlarms(db) {
-  const ids = (await selectIds(db)).map(({ id }) => id);
-  const records = [];
-  // In pages, so that no query of a large archive runs into the time limit.
-  for (let start = 0; start < ids.length; start += PAGE_SIZE) {
-    records.push(...(await recordsOf(db, ids.slice(start, start + PAGE_SIZE))));
-  }
-  return records;
-}
+const recordOf = (row) =>
+  Object.assign(forOperator(row, Date.now()), {
+    reads: row.reads.map((read) => ({ ...read, at: new Date(read.at) })),
+  });
+
+/**
+ * A page of alarms, oldest first, each with its events and who read its case:
+ * the first page, or the one that follows `afterId`. Past the last, it is empty.
+ */
+export const listAlarms = async (db, afterId = null) =>
+  (await selectPage(db, afterId)).map(recordOf);
 
 /** One alarm as `listAlarms` gives it, or null. */
 export const exportAlarm = async (db, id) =>
-  (await recordsOf(db, [readUuid(id)]))[0] ?? null;
+  (await selectOne(db, readUuid(id))).map(recordOf)[0] ?? null;
