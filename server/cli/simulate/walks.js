@@ -29,12 +29,22 @@ export function recordedWalks(points, count) {
       walkedMs,
       fixAt(elapsedMs) {
         const offset = Math.max(0, reachedMs - walkedMs + elapsedMs);
-        const { lat, lon, altitudeM } =
-          points[offsets.findLastIndex((at) => at <= offset)];
+        const { lat, lon, altitudeM } = points[lastReached(offsets, offset)];
         return { lat, lon, altitudeM, accuracyM: ACCURACY_M };
       },
     };
   });
+}
+
+/** By halving, since a hundred walkers each ask for a thousand fixes of a long track. */
+function lastReached(offsets, offset) {
+  let [low, high] = [0, offsets.length - 1];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (offsets[middle] <= offset) low = middle;
+    else high = middle - 1;
+  }
+  return low;
 }
 
 function stepMs(from, to) {
