@@ -55,6 +55,7 @@ const BAD = {
   HOST: "http://localhost",
   PORT: "70000",
   DATABASE_URL: "mysql://me:hunter2@localhost/db",
+  DATA_DIR: "~/rescue",
   SMS_GATEWAY_URL: "http://127.0.0.1/send?password=hunter2&to={to}",
   SMS_LIMIT_PER_ADDRESS: "1.000",
   SMS_LIMIT_TOTAL: "0",
@@ -77,6 +78,13 @@ test("every bad value is named at once, and no secret is repeated", () => {
       return true;
     },
   );
+});
+
+test("DATABASE_URL may name a socket, and a password that breaks it is explained", () => {
+  const read = (DATABASE_URL) => readSettings({ DATABASE_URL }).databaseUrl;
+  const socket = "postgresql://rescue@/rescue?host=/var/run/postgresql";
+  assert.equal(read(socket), socket);
+  assert.throws(() => read("postgresql://me:a#b@localhost/db"), /URL-encoded/);
 });
 
 test("--help lists every setting that is read", () => {

@@ -7,17 +7,19 @@ import { findPostgresFolders } from "../cluster/programs.js";
 import { createPool } from "../database/pool.js";
 import { readSettings } from "../settings.js";
 import { withDatabaseUrl } from "./database.js";
-import { SetupError } from "./SetupError.js";
+import { causeOf, SetupError } from "./SetupError.js";
 import { watchForStop } from "./stopSignal.js";
 
 const execute = promisify(execFile);
+// `new URL` refuses the usual address of a socket: postgresql://user@/name?host=…
+const PASSWORD = /^(\w+:\/\/[^:/?]*):([^/?]*)@/;
 
 export async function backUp(file, options) {
   // A backup that fails must not replace the last good one.
   const draft = `${file}.part`;
-  await attempt("No backup was made.", options, async (url) => {
+  await attempt(`No backup was made in ${file}`, options, async (url) => {
     if (await isEmpty(url)) {
-      throw new Error("The database is empty: check DATABASE_URL or DATA_DIR.");
+      throw new Error("the database is empty: check DATABASE_URL or DATA_DIR.");
     }
     try {
       await writeFile(draft, "", { mode: 0o600 });
@@ -31,10 +33,10 @@ export async function backUp(file, options) {
 }
 
 export async function restore(file, options) {
-  await attempt("Nothing was restored.", options, async (url) => {
+  await attempt(`Nothing was restored from ${file}`, options, async (url) => {
     if (!(await isEmpty(url))) {
       throw new Error(
-        "The database is not empty: choose a new DATABASE_URL or DATA_DIR.",
+        "the database is not empty: choose a new DATABASE_URL or DATA_DIR.",
       );
     }
     const args = ["--single-transaction", "--no-owner", "--no-acl", file];
@@ -47,8 +49,7 @@ async function attempt(outcomeOnFailure, { demo }, work) {
   const settings = readSettings(process.env, { demo });
   watchForStop();
   await withDatabaseUrl(settings, work).catch((error) => {
-    const cause = error.stderr?.trim() || error.message || error.code;
-    throw new SetupError(`${outcomeOnFailure} ${cause}`);
+    throw new SetupError(`${outcomeOnFailure}: ${causeOf(error)}`);
   });
 }
 
@@ -63,10 +64,15 @@ async function isEmpty(url) {
 function runClient(program, databaseUrl, args) {
   const [folder = ""] = findPostgresFolders();
   // Other users of the machine can read a program's arguments.
-  const url = new URL(databaseUrl);
-  const password = decodeURIComponent(url.password) || process.env.PGPASSWORD;
-  url.password = "";
-  return execute(path.join(folder, program), ["-d", url.href, ...args], {
-    env: { ...process.env, PGPASSWORD: password },
+  const password = databaseUrl.match(PASSWORD)?.[2];
+  const url = databaseUrl.replace(PASSWORD, "$1@");
+  return execute(path.join(folder, program), ["-d", url, ...args], {
+    env: {
+      ...process.env,
+      ...(password && { PGPASSWORD: decodeURIComponent(password) }),
+    },
+  }).catch((error) => {
+    if (error.code !== "ENOENT") throw error;
+    throw new Error(`${program} is missing: install PostgreSQL's client.`);
   });
 }

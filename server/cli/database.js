@@ -1,7 +1,7 @@
 import { startPrivateCluster } from "../cluster/privateCluster.js";
 import { openDatabase } from "../database/open.js";
 import { readSettings } from "../settings.js";
-import { SetupError } from "./SetupError.js";
+import { causeOf, SetupError } from "./SetupError.js";
 import { watchForStop } from "./stopSignal.js";
 
 /** Runs `work(url, cluster?)` on DATABASE_URL, or else on the private cluster. */
@@ -19,7 +19,7 @@ export async function withDatabaseUrl({ databaseUrl, dataDir, demo }, work) {
 export async function withPool(url, work) {
   const db = await openDatabase(url).catch((error) => {
     throw new SetupError(
-      `DATABASE_URL: the database cannot be used: ${error.message || error.code}`,
+      `DATABASE_URL: the database cannot be used: ${causeOf(error)}`,
     );
   });
   try {
@@ -33,12 +33,18 @@ export async function withPool(url, work) {
 export function withDatabase({ demo }, work) {
   const settings = readSettings(process.env, { demo });
   watchForStop();
-  return withDatabaseUrl(settings, (url) =>
-    withPool(url, async (db) => {
+  return withDatabaseUrl(settings, (url, cluster) => {
+    // Otherwise a forgotten setting would look like a service with no operators.
+    if (cluster?.isNew && !demo) {
+      console.error(
+        `Made a new database in ${settings.dataDir}. If the service already has one, set its DATABASE_URL or DATA_DIR.`,
+      );
+    }
+    return withPool(url, async (db) => {
       if (demo) await claimDatabase(db, settings);
       return work(db);
-    }),
-  );
+    });
+  });
 }
 
 /**

@@ -1,9 +1,10 @@
 import { createRequire } from "node:module";
 
-import { Command, InvalidArgumentError } from "commander";
+import { Command } from "commander";
 
 import { SETTINGS_HELP } from "./settingsHelp.js";
 import { SetupError } from "./SetupError.js";
+import { wholeNumber } from "./wholeNumber.js";
 
 const { description, version } = createRequire(import.meta.url)(
   "../../package.json",
@@ -41,11 +42,6 @@ const action =
   (file, name) =>
   async (...args) =>
     (await import(file))[name](...args);
-
-const wholeNumber = (min, max) => (text) => {
-  if (/^\d+$/.test(text) && +text >= min && +text <= max) return +text;
-  throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
-};
 
 function addServe(program) {
   program

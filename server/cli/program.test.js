@@ -49,7 +49,12 @@ test("a mistake gets a message, and no stack trace", async () => {
   await refused("serve", {}, /SMS_GATEWAY_URL[^]*ON_CALL_PHONES/);
   await refused("serve --demo", { PORT: "http" }, /^PORT: "http"/);
   await refused("operator add 12", {}, /"12" is not a phone number/);
-  await refused("alarm export 12", {}, /No alarm has the id "12"/);
+  await refused("alarm export 12", {}, /new database[^]*No alarm .* "12"/);
+  await refused(
+    "simulate --gpx x.gpx",
+    {},
+    /^x.gpx: no such file or directory/,
+  );
   await refused("simulate --count 0", {}, /--count/);
   const DATABASE_URL = `postgresql:///none?host=${DATA_DIR}`;
   await refused("operator list", { DATABASE_URL }, /^DATABASE_URL: /);
@@ -122,7 +127,9 @@ describe("beside a running demo", { timeout: 240_000 }, () => {
 
   test("a backup restores into an empty database, and no other", async (t) => {
     const file = path.join(DATA_DIR, "demo.dump");
-    await output(`backup ${file} --demo`);
+    const { url } = await startPrivateCluster(DATA_DIR, "demo");
+    const DATABASE_URL = url.replace(/@[^/]*/, ":p%40ss@");
+    await output(`backup ${file} --demo`, { DATABASE_URL });
     assert.equal(statSync(file).mode & 0o077, 0);
     await refused(`restore ${file} --demo`, {}, /not empty/);
 

@@ -6,9 +6,10 @@ import { SetupError } from "../cli/SetupError.js";
 
 export const ROLE = "rescue";
 
-/** Makes the cluster's files unless they exist. They appear whole or not at all. */
+export const isCluster = (dir) => existsSync(path.join(dir, "PG_VERSION"));
+
+/** Makes the cluster's files. They appear whole or not at all. */
 export async function createCluster(clusterDir, tools) {
-  if (existsSync(path.join(clusterDir, "PG_VERSION"))) return;
   await prepareDataDir(path.dirname(clusterDir), tools);
 
   const draft = await mkdtemp(`${clusterDir}.new-`);
@@ -22,7 +23,7 @@ export async function createCluster(clusterDir, tools) {
     );
     await rename(draft, clusterDir);
   } catch (error) {
-    const madeMeanwhile = existsSync(path.join(clusterDir, "PG_VERSION"));
+    const madeMeanwhile = isCluster(clusterDir);
     if (!madeMeanwhile) throw error;
   } finally {
     await rm(draft, { recursive: true, force: true });

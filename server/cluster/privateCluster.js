@@ -4,8 +4,8 @@ import { connect } from "node:net";
 import path from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
 
-import { SetupError } from "../cli/SetupError.js";
-import { createCluster } from "./createCluster.js";
+import { causeOf, SetupError } from "../cli/SetupError.js";
+import { createCluster, isCluster } from "./createCluster.js";
 import { openPostgresTools } from "./postgresTools.js";
 import { controlPostmaster, POLL_MS, socketIn, urlOf } from "./postmaster.js";
 
@@ -24,14 +24,15 @@ export async function startPrivateCluster(dataDir, name = "database") {
   } catch (error) {
     if (error instanceof SetupError) throw error;
     throw new SetupError(
-      `DATA_DIR: the database in ${clusterDir} did not start. ${error.stderr || error.message}`,
+      `DATA_DIR: the database in ${clusterDir} did not start: ${causeOf(error)}`,
     );
   }
 }
 
 async function open(clusterDir) {
   const tools = await openPostgresTools(clusterDir);
-  await createCluster(clusterDir, tools);
+  const isNew = !isCluster(clusterDir);
+  if (isNew) await createCluster(clusterDir, tools);
   const postmaster = controlPostmaster(clusterDir, tools);
 
   let startedHere = false;
@@ -52,6 +53,7 @@ async function open(clusterDir) {
 
   return {
     url: urlOf(socketDir),
+    isNew,
     /** Starts PostgreSQL again, at the same address, if it has gone. */
     async revive() {
       if (await accepts(socketIn(socketDir))) return;

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 
 import { XMLParser, XMLValidator } from "fast-xml-parser";
 
-import { SetupError } from "../SetupError.js";
+import { causeOf, SetupError } from "../SetupError.js";
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d/;
@@ -24,7 +24,7 @@ export function readGpx(file) {
   try {
     return pointsOf(new TextDecoder().decode(readFileSync(file)).trim());
   } catch (error) {
-    throw new SetupError(`${file}: ${error.message}`);
+    throw new SetupError(`${file}: ${causeOf(error)}`);
   }
 }
 
