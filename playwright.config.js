@@ -1,13 +1,16 @@
 import { defineConfig } from "@playwright/test";
 
-import { findChromium } from "./scripts/setup/chromium.js";
+import { WORKERS } from "./scripts/test/workers.js";
+import { launchOptions } from "./tests/e2e/support/launchOptions.js";
 
 export default defineConfig({
   testDir: "tests/e2e",
   testMatch: "*.spec.js",
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: WORKERS,
+  // Plain JavaScript needs no Babel.
+  build: { external: ["**/server/**", "**/core/**"] },
   reporter: "list",
   // Generous, for a busy machine: no test here measures speed.
   timeout: 180_000,
@@ -15,6 +18,6 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions,
   },
 });

@@ -1,4 +1,3 @@
-import { buildWeb } from "./build/buildWeb.js";
 import { ensurePackages } from "./setup/packages.js";
 import { main } from "./setup/run.js";
 import { ensureSystemPackages } from "./setup/systemPackages.js";
@@ -16,17 +15,14 @@ await main(async () => {
   await ensureSystemPackages([...new Set(parts.flatMap(({ needs }) => needs))]);
   await ensurePackages();
 
-  // One after another: each runner fills the cores, and a failure hides no other.
-  const results = [];
+  // A failure hides no other part.
+  const runs = [];
   for (const part of parts) {
-    console.log(`\n=== ${part.name} ===`);
-    const began = Date.now();
-    const failure = await runPart(part).catch((error) => error);
-    if (failure) console.error(failure.message);
-    const seconds = Math.round((Date.now() - began) / 1000);
-    results.push({ name: part.name, failure, seconds });
+    runs.push(runPart(part));
+    if (!part.besideNext) await Promise.all(runs);
   }
 
+  const results = await Promise.all(runs);
   console.log();
   for (const { name, failure, seconds } of results) {
     console.log(`${failure ? "FAILED" : "passed"}  ${name} (${seconds} s)`);
@@ -34,7 +30,10 @@ await main(async () => {
   if (results.some(({ failure }) => failure)) process.exitCode = 1;
 });
 
-async function runPart(part) {
-  if (part.usesWebBuild) await buildWeb();
-  await part.run(args);
+async function runPart({ name, run }) {
+  console.log(`\n=== ${name} ===`);
+  const began = Date.now();
+  const failure = await run(args).catch((error) => error);
+  if (failure) console.error(failure.message);
+  return { name, failure, seconds: Math.round((Date.now() - began) / 1000) };
 }

@@ -7,7 +7,7 @@ import { filesUnder } from "./files.js";
 const SOURCE_DIRS = ["app", "core", "scripts/build"];
 const NOT_SOURCE = /^(\.|(node_modules|android|ios|testing)$)|\.test\.js$/;
 
-/** A hash of everything under `root` that the web build is made from. */
+/** A hash of everything under `root` that the web and phone bundles are made from. */
 export function sourceFingerprint(root) {
   const hash = createHash("sha256");
   const files = [

@@ -1,12 +1,11 @@
-import { availableParallelism } from "node:os";
 import path from "node:path";
 
+import { buildWeb } from "../build/buildWeb.js";
 import { filesUnder } from "../build/files.js";
 import { ROOT, run } from "../setup/run.js";
 import { CHROMIUM, GPX_CHECKERS, POSTGRESQL } from "../setup/systemPackages.js";
+import { CORES, WORKERS } from "./workers.js";
 
-// The runners' own default leaves a core idle, which is half of a small machine.
-const WORKERS = Math.min(availableParallelism(), 4);
 const checkers = process.env.REFERENCE_DATA ? [GPX_CHECKERS] : [];
 
 const tool = (name, args, options) =>
@@ -34,7 +33,6 @@ async function each(...steps) {
 }
 
 export const PARTS = [
-  { name: "lint", needs: [], run: () => run("npm", ["run", "-s", "lint"]) },
   {
     name: "unit",
     needs: [POSTGRESQL, ...checkers],
@@ -42,7 +40,7 @@ export const PARTS = [
       each(
         () => nodeTest(["core", "server", "scripts", "app/src/engine"], args),
         () =>
-          tool("jest", [`--maxWorkers=${WORKERS}`], {
+          tool("jest", [`--maxWorkers=${CORES}`], {
             cwd: path.join(ROOT, "app"),
           }),
       ),
@@ -55,8 +53,14 @@ export const PARTS = [
   {
     name: "e2e",
     needs: [POSTGRESQL, CHROMIUM, ...checkers],
-    usesWebBuild: true,
-    run: (args) => tool("playwright", ["test", ...args]),
+    run: (args) => buildWeb().then(() => tool("playwright", ["test", ...args])),
+  },
+  {
+    name: "lint",
+    needs: [],
+    // It uses one core, and the next part mostly waits for npm.
+    besideNext: true,
+    run: () => run("npm", ["run", "-s", "lint"]),
   },
   {
     name: "release",

@@ -17,31 +17,32 @@ import {
 const npm = (cwd, ...args) =>
   promisify(execFile)("npm", [...args, "--loglevel=error"], { cwd });
 
+// An installed package has no lockfile and no overrides. Ours depends on
+// light-my-request only to hold Fastify to a version that supports Node 20.
+const INSTALL_OPTIONS = ["--engine-strict", "--prefer-offline", "--no-audit"];
+
 describe("the packed tarball, installed in an empty folder", () => {
   const folder = makeScratchDir();
   const installed = path.join(folder, "node_modules/mountain-rescue");
-  let demo, install;
+  const globalPrefix = makeScratchDir();
+  let demo;
 
   before(async () => {
     await npm(ROOT, "pack", "--pack-destination", folder);
     const [tarball] = readdirSync(folder);
     writeFileSync(path.join(folder, "package.json"), "{}");
-    install = (...options) =>
-      npm(
-        folder,
-        "install",
-        "--prefer-offline",
-        "--no-audit",
-        ...options,
-        tarball,
-      );
-    await install();
+    const install = (...options) =>
+      npm(folder, "install", ...INSTALL_OPTIONS, ...options, tarball);
+    await Promise.all([
+      install(),
+      install("--global", "--prefix", globalPrefix),
+    ]);
     const bin = path.join(folder, "node_modules/.bin/mountain-rescue");
     demo = await startDemo({ DATA_DIR: folder }, bin);
   });
   after(async () => {
     await demo?.stop();
-    rmSync(folder, { recursive: true });
+    for (const dir of [folder, globalPrefix]) rmSync(dir, { recursive: true });
   });
 
   test("carries an alarm from a hiker to an operator", async () => {
@@ -70,11 +71,8 @@ describe("the packed tarball, installed in an empty folder", () => {
   });
 
   // Installed globally, npm expects core's own libraries inside the tarball too.
-  test("loads when installed globally", async (t) => {
-    const prefix = makeScratchDir();
-    t.after(() => rmSync(prefix, { recursive: true }));
-    await install("--global", "--prefix", prefix);
-    const bin = path.join(prefix, "bin/mountain-rescue");
+  test("loads when installed globally", async () => {
+    const bin = path.join(globalPrefix, "bin/mountain-rescue");
     const { stderr } = await runCommand(["serve"], {}, bin);
     assert.match(stderr, /^SMS_GATEWAY_URL is not set/);
   });

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import axe from "axe-core";
 
 import { PHONE, TABLET } from "./openApp.js";
 
@@ -24,17 +24,25 @@ export async function checkScreen(page, look, name) {
       path: `${process.env.SCREENSHOTS_DIR}/${look}/${name}.png`,
     });
   }
-  // Legacy mode runs in the page itself, and spares axe a second one.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(serious, `axe on ${name}`).toEqual([]);
+  // Once for each page: loading axe takes longer than running it.
+  if (await page.evaluate(() => !globalThis.axe)) {
+    await page.evaluate(axe.source);
+  }
+  expect
+    .soft(await page.evaluate(findSeriousFaults), `axe on ${name}`)
+    .toEqual([]);
   expect
     .soft(await page.evaluate(findCutText), `text cut off on ${name}`)
     .toEqual([]);
+}
+
+async function findSeriousFaults() {
+  const { violations } = await globalThis.axe.run({
+    resultTypes: ["violations"],
+  });
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
 function findCutText() {
