@@ -6,9 +6,9 @@ import { useConnectivity } from "~/stores";
 /** Calls `onReturn` when the network or the person comes back, saying which. */
 export default function watchReturns(onReturn) {
   watchConnectivity((isOnline) => {
-    const wasOnline = useConnectivity.getState().isOnline;
-    useConnectivity.setState({ isOnline });
-    if (isOnline && !wasOnline) onReturn("reconnected");
+    if (isOnline === useConnectivity.getState().isOnline) return;
+    useConnectivity.setState({ isOnline, changedAt: Date.now() });
+    if (isOnline) onReturn("reconnected");
   });
   AppState.addEventListener("change", (state) => {
     if (state === "active") onReturn("foreground");

@@ -13,15 +13,17 @@ export default function BigButton({
   ...props
 }) {
   const { fill, on } = useTheme().tones[tone];
+  // Capped, so that Home's third button, Alarm, stays on a small screen.
+  const type = { style: { color: on }, maxFontSizeMultiplier: 1.5 };
   return (
     <Touchable style={[styles.button, { backgroundColor: fill }]} {...props}>
       <Icon name={icon} size={32} color={on} />
       <View style={styles.words}>
-        <Text variant="title" style={{ color: on }}>
+        <Text variant="title" {...type}>
           {label}
         </Text>
         {detail && (
-          <Text variant="secondary" style={{ color: on }}>
+          <Text variant="secondary" {...type}>
             {detail}
           </Text>
         )}

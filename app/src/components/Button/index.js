@@ -36,7 +36,11 @@ export default function Button({
     >
       {busy && <ActivityIndicator color={color} aria-hidden />}
       {!busy && icon && <Icon name={icon} size={22} color={color} />}
-      <Text variant="strong" style={[styles.label, { color }]}>
+      <Text
+        variant="strong"
+        style={[styles.label, { color }]}
+        maxFontSizeMultiplier={2}
+      >
         {label}
       </Text>
     </Touchable>

@@ -6,6 +6,8 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 
+import { useConnectivity } from "~/stores";
+
 import { phone } from "../../../testing/phone";
 import { renderApp } from "../../../testing/renderApp";
 
@@ -162,6 +164,13 @@ test("an open alarm shows without location permission, and Cancel asks first", a
   expect(alarm.cancel).toHaveBeenCalledTimes(1);
 });
 
+test("an update that waits does not deny the operator who has the case", async () => {
+  open({ alarm: { ...alarmIn("open", "acknowledged"), untaken: true } });
+  expect(await screen.findByTestId("alarm-untaken")).toHaveTextContent(
+    /your update/,
+  );
+});
+
 test("a status that the server has not confirmed lately says so", async () => {
   open({
     alarm: {
@@ -172,7 +181,19 @@ test("a status that the server has not confirmed lately says so", async () => {
   expect(await screen.findByText(/Last news: 5 min ago/)).toBeOnTheScreen();
 });
 
-// Last, because screens drawn after the fake timers are taken away never settle.
+test('the system\'s "offline" counts only until the server is heard again', async () => {
+  const goOffline = (changedAt) =>
+    act(() => useConnectivity.setState({ isOnline: false, changedAt }));
+  const alarm = alarmIn("open", "received");
+  open({ alarm });
+  await screen.findByTestId("alarm-status");
+  goOffline(alarm.checkedAt - 1);
+  expect(screen.queryByTestId("alarm-out-of-touch")).toBeNull();
+  goOffline(alarm.checkedAt + 1);
+  expect(screen.getByTestId("alarm-out-of-touch")).toBeOnTheScreen();
+});
+
+// Last, because the testing library hangs once fake timers are taken away.
 test("the minute without a fix is counted across the steps", async () => {
   jest.useFakeTimers();
   const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

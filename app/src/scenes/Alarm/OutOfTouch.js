@@ -13,8 +13,11 @@ const OLD_AFTER_MS = 90 * SECOND;
 export default function OutOfTouch({ checkedAt }) {
   const { t } = useTranslation("alarm");
   const ageMs = useNow() - checkedAt;
-  const isOnline = useConnectivity((connectivity) => connectivity.isOnline);
-  if (isOnline && ageMs < OLD_AFTER_MS) return null;
+  // A reply that came since outweighs the system's guess.
+  const isCutOff = useConnectivity(
+    ({ isOnline, changedAt }) => !isOnline && changedAt > checkedAt,
+  );
+  if (!isCutOff && ageMs < OLD_AFTER_MS) return null;
   return (
     <Banner
       tone="warning"

@@ -1,7 +1,7 @@
 import { TAGS } from "@mountain-rescue/core/alarm/status";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import Button from "~/components/Button";
 import ChoiceRow from "~/components/ChoiceRow";
@@ -25,6 +25,8 @@ export default function Send({ gps, draft, onSend, onBack }) {
   const { t } = useTranslation("alarm");
   const { alarm } = useServices();
   const [details, setDetails] = useState(draft);
+  // Larger type gets one column, in which no word has to break.
+  const minWidth = useWindowDimensions().fontScale > 1.15 ? "100%" : 164;
   const change = (fields) => setDetails({ ...details, ...fields });
   const tick = (tag, on) =>
     change({
@@ -68,7 +70,7 @@ export default function Send({ gps, draft, onSend, onBack }) {
             label={t(`tags.${tag}`)}
             checked={details.tags.includes(tag)}
             onChange={(on) => tick(tag, on)}
-            style={styles.tag}
+            style={[styles.tag, { minWidth }]}
             testID={`alarm-tag-${tag}`}
           />
         ))}
@@ -86,5 +88,5 @@ export default function Send({ gps, draft, onSend, onBack }) {
 
 const styles = StyleSheet.create({
   tags: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  tag: { flexGrow: 1, flexBasis: "45%", minWidth: 164 },
+  tag: { flexGrow: 1, flexBasis: "45%" },
 });

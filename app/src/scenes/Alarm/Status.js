@@ -1,10 +1,10 @@
-import { isOpen } from "@mountain-rescue/core/alarm/status";
+import { isOpen, isUnacknowledged } from "@mountain-rescue/core/alarm/status";
 import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
 import Button from "~/components/Button";
 import Screen from "~/components/Screen";
-import useCall, { EMERGENCY_NUMBER } from "~/hooks/useCall";
+import Call112Button from "~/containers/Call112Button";
 import useServices from "~/hooks/useServices";
 import { useStayAwake } from "~/lib/keep-awake";
 
@@ -19,7 +19,6 @@ import Whereabouts from "./Whereabouts";
 export default function Status({ gps, current, onSendAgain, onDone }) {
   const { t } = useTranslation("alarm");
   const { alarm } = useServices();
-  const call = useCall();
   const { phase } = current;
   const isOver = phase === "ended" || phase === "cancelling";
   const isUnsent = !isOver && phase !== "open";
@@ -59,21 +58,19 @@ export default function Status({ gps, current, onSendAgain, onDone }) {
     <Screen footer={actions} testID="alarm-status-screen">
       <Headline current={current} />
       {current.untaken && (
-        <Banner tone="danger" title={t("untaken")} testID="alarm-untaken" />
+        <Banner
+          tone="danger"
+          title={t(
+            isUnacknowledged(current.status) ? "untaken" : "updateUntaken",
+          )}
+          testID="alarm-untaken"
+        />
       )}
       {isUnsent && isOpen(current.status) && (
         <Banner message={t("earlierStands")} />
       )}
       {phase === "open" && <OutOfTouch checkedAt={current.checkedAt} />}
-      {isUnheard && (
-        <Button
-          icon="phone"
-          tone="danger"
-          label={t("call112")}
-          onPress={() => call(EMERGENCY_NUMBER)}
-          testID="call-112"
-        />
-      )}
+      {isUnheard && <Call112Button />}
       {isUnsent && <TextContactButton />}
       {phase !== "ended" && <Whereabouts gps={gps} />}
       <Timeline current={current} />

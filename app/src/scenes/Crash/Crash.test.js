@@ -3,8 +3,19 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { phone } from "../../../testing/phone";
 import { renderApp } from "../../../testing/renderApp";
 
+jest.mock("~/containers/Map", () => () => {
+  throw new Error("The map failed");
+});
+
+beforeEach(() => jest.spyOn(console, "error").mockImplementation(() => {}));
+
+test("a map that crashes leaves Home its Alarm button", async () => {
+  renderApp({});
+  expect(await screen.findByTestId("home-alarm")).toBeOnTheScreen();
+  expect(screen.queryByTestId("home-map")).toBeNull();
+});
+
 test("a crashed app still shows the position and calls 112", async () => {
-  jest.spyOn(console, "error").mockImplementation(() => {});
   const fix = { lat: 46.5, lon: 11.8, accuracyM: 5, timestamp: Date.now() };
   // An alarm with no timeline makes its screen throw.
   renderApp({ fix, alarm: { phase: "open", status: "sent" } });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import ErrorBoundary from "react-native-error-boundary";
 
 import BigButton from "~/components/BigButton";
 import Screen from "~/components/Screen";
@@ -9,6 +10,8 @@ import { useAlarm, useRecorder } from "~/stores";
 
 import MapPreview from "./MapPreview";
 import StatusChips from "./StatusChips";
+
+const NoMap = () => null;
 
 export default function Home({ navigation }) {
   const { t } = useTranslation("home");
@@ -46,7 +49,10 @@ export default function Home({ navigation }) {
         />
       </View>
       <NoticesOffer />
-      <MapPreview onPress={() => navigation.navigate("Position")} />
+      {/* A map that fails must not take the Alarm button with it. */}
+      <ErrorBoundary FallbackComponent={NoMap}>
+        <MapPreview onPress={() => navigation.navigate("Position")} />
+      </ErrorBoundary>
     </Screen>
   );
 }
