@@ -1,5 +1,7 @@
 import { act } from "@testing-library/react-native";
 
+import { createEmitter } from "~/engine/support/emitter";
+
 import { renderApp } from "./renderApp";
 
 const MARCO = {
@@ -53,25 +55,25 @@ export const alarmOf = (fields) => ({
 
 /**
  * The console on a phone, with its real feed, over canned replies. Gives the
- * `post` spy, and `serve`, which changes the replies and sends a frame.
+ * `post` spy, and `serve`, which changes the replies and sends a frame. A reply
+ * named by its path is given as it is, so it may be a promise.
  */
 export function renderConsole(firstReplies) {
   let replies = { open: [], standDown: [], refusal: null, ...firstReplies };
-  const listeners = new Set();
+  const frames = createEmitter();
   const find = (id) =>
     [...replies.open, ...replies.standDown].find((alarm) => alarm.id === id);
 
   async function get(path) {
     if (replies.refusal) throw replies.refusal;
+    if (path in replies) return replies[path];
     if (path === "/rescue-bodies") return [TRENTINO];
     const [, list] = path.split("status=");
     return replies[list] ?? find(path.replace("/alarms/", "")) ?? [];
   }
   const post = jest.fn(async (path) => find(path.split("/")[2]));
-  function on(event, listener) {
-    if (event === "alarm:new") listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
+  const on = (name, listener) =>
+    frames.subscribe(({ event, data }) => event === name && listener(data));
 
   const connection = {
     api: { get, post },
@@ -81,10 +83,10 @@ export function renderConsole(firstReplies) {
   renderApp({ user: MARCO, services: { connection } });
   return {
     post,
-    serve: (next) =>
+    serve: (next, frame = { event: "alarm:new" }) =>
       act(async () => {
         replies = { ...replies, ...next };
-        listeners.forEach((listener) => listener());
+        frames.emit(frame);
       }),
   };
 }

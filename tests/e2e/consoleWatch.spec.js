@@ -16,7 +16,7 @@ const setVisibility = (page, state) =>
     document.dispatchEvent(new Event("visibilitychange"));
   }, state);
 
-test("an alarm shows before Start shift, and a hidden console does not call it received", async ({
+test("an alarm shows before Start shift, and is received only once it is in view", async ({
   openConsole,
   server,
 }) => {
@@ -29,8 +29,18 @@ test("an alarm shows before Start shift, and a hidden console does not call it r
   await page.waitForResponse(/status=open/);
   expect(await alarm.status()).toBe("sent");
 
+  // The red bar names these from the last upwards, one every 2 seconds.
+  const later = [];
+  while (later.length < 30) later.push(await raise(server));
+  const rows = page.getByTestId("queue-row");
+  await expect(rows).toHaveCount(31);
   await setVisibility(page, "visible");
-  await expect.poll(alarm.status).toBe("received");
+  for (const shown of [alarm, later[0], later.at(-1)]) {
+    await expect.poll(shown.status).toBe("received");
+  }
+  expect(await later[7].status()).toBe("sent");
+  await rows.nth(8).scrollIntoViewIfNeeded();
+  await expect.poll(later[7].status).toBe("received");
   await expect(page.getByTestId("queue-start-shift")).toBeVisible();
 });
 

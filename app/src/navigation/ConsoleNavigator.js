@@ -4,7 +4,7 @@ import useServices from "~/hooks/useServices";
 import AlarmCase from "~/scenes/AlarmCase";
 import Console from "~/scenes/Console";
 import ConsoleData from "~/scenes/Console/ConsoleData";
-import { useNeedingAttention } from "~/scenes/Console/useQueue";
+import useQueue from "~/scenes/Console/useQueue";
 import Queue from "~/scenes/Queue";
 import SharedRoute from "~/scenes/SharedRoute";
 
@@ -26,7 +26,7 @@ const PATHS = {
 /** The frame wraps the whole stack, so no screen can lose its warnings. */
 function Panes() {
   const { t } = useTranslation("console");
-  const count = useNeedingAttention().length;
+  const count = useQueue(({ ringing }) => ringing.length);
   const screenOptions = ({ route }) => ({
     headerShown: false,
     animation: "none",

@@ -11,10 +11,25 @@ const PROMPTS = ["open", "alarm:new", "alarm:status"];
 const EMPTY = {
   open: null,
   standDown: [],
+  ringing: [],
   lastSuccessAt: null,
   dead: false,
   forbidden: false,
 };
+
+// Someone whom nobody has answered comes before a case that is in hand.
+const URGENCY = ["unacknowledged", "pressedAgain", "standDown", "abandoned"];
+const urgencyOf = ({ attention }) => URGENCY.indexOf(attention);
+
+/** Keeps the objects and the list that have not changed, so that they are not redrawn. */
+function keepUnchanged(before, alarms) {
+  const known = new Map(before?.map((alarm) => [JSON.stringify(alarm), alarm]));
+  const list = alarms.map((alarm) => known.get(JSON.stringify(alarm)) ?? alarm);
+  const isSame =
+    list.length === before?.length &&
+    list.every((alarm, index) => alarm === before[index]);
+  return isSame ? before : list;
+}
 
 /** The console's queue. Frames only prompt a fetch, so a lost frame loses no alarm. */
 export function createQueueFeed({ connection: { api, socket }, clock }) {
@@ -30,7 +45,18 @@ export function createQueueFeed({ connection: { api, socket }, clock }) {
     ]);
     // An alarm cancelled between the two reads is in both.
     const cancelled = new Set(standDown.map(({ id }) => id));
-    return { open: open.filter(({ id }) => !cancelled.has(id)), standDown };
+    const before = observable.getState();
+    const queue = {
+      open: keepUnchanged(
+        before.open,
+        open.filter(({ id }) => !cancelled.has(id)),
+      ),
+      standDown: keepUnchanged(before.standDown, standDown),
+    };
+    const ringing = [...queue.open, ...queue.standDown]
+      .filter((alarm) => alarm.needsAttention)
+      .sort((a, b) => urgencyOf(a) - urgencyOf(b));
+    return { ...queue, ringing };
   }
 
   const refresh = singleFlight(async () => {
@@ -43,8 +69,7 @@ export function createQueueFeed({ connection: { api, socket }, clock }) {
       watchdog.set(DEAD_AFTER_MS);
       update({ ...EMPTY, ...queue, lastSuccessAt: clock.now() });
     } catch ({ status }) {
-      if (status === 403)
-        update({ open: null, standDown: [], forbidden: true });
+      if (status === 403) update({ ...EMPTY, forbidden: true });
     }
   });
 

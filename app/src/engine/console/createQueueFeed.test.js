@@ -72,6 +72,17 @@ test("an alarm cancelled between the two reads is only a stand-down", async () =
   assert.deepEqual(feed.getState().standDown, [{ id: "a" }]);
 });
 
+test("alarms that have not changed stay the same objects", async () => {
+  const { feed, answers } = await onShift();
+  const { open } = feed.getState();
+  await feed.refresh();
+  assert.equal(feed.getState().open, open);
+
+  answers[OPEN] = () => reply(200, [{ id: "b" }, { id: "a" }]);
+  await feed.refresh();
+  assert.equal(feed.getState().open[1], open[0]);
+});
+
 test("a 403 takes the rows away", async () => {
   const { feed, answers } = await onShift();
   answers[OPEN] = () => reply(403, { code: "not_permitted" });

@@ -84,3 +84,88 @@ test("closing needs a reason that fits, and Other needs a note", async () => {
   await screen.findByText("This choice needs a note.");
   expect(post).not.toHaveBeenCalled();
 });
+
+test("a dialog tells of a new alarm, a new press, a takeover and a cancel behind it", async () => {
+  const { serve } = await openCase({ status: "verified", ...MINE });
+  await press("case-forward");
+  const changed = (version, fields) =>
+    alarmOf({ status: "verified", ...MINE, version, ...fields });
+  const luca = alarmOf({
+    id: "second",
+    attention: "unacknowledged",
+    caller: { firstName: "Luca", lastName: "Neri" },
+  });
+  const cancelled = changed(4, { status: "cancelled", attention: "standDown" });
+
+  for (const [replies, words] of [
+    [{ open: [changed(1), luca] }, /New alarm: Luca Neri/],
+    [
+      { open: [changed(2, { attention: "pressedAgain" })] },
+      /has pressed again/,
+    ],
+    [
+      { open: [changed(3, { operatorId: "sara", operatorName: "Sara" })] },
+      /Sara has this case/,
+    ],
+    [{ open: [], standDown: [cancelled] }, /Cancelled by the caller/],
+  ]) {
+    await serve(replies);
+    await waitFor(() =>
+      expect(screen.getByTestId("forward-dialog")).toHaveTextContent(words),
+    );
+  }
+});
+
+test("typed coordinates outlast their dialog, until they are confirmed", async () => {
+  await openCase({ status: "acknowledged", ...MINE });
+  async function reopen() {
+    await press("case-verify");
+    await press("verify-corrected");
+    return screen.getByTestId("verify-coordinates");
+  }
+  fireEvent.changeText(await reopen(), "46.5405 12.1357");
+  await press("dialog-dismiss");
+  expect(await reopen()).toHaveDisplayValue("46.5405 12.1357");
+  await press("dialog-confirm");
+  expect(await reopen()).toHaveDisplayValue("");
+});
+
+test("a body suggested for the old position is not offered for a corrected one", async () => {
+  const verified = { status: "verified", ...MINE };
+  const { serve } = await openCase(verified);
+  const confirmed = {
+    lat: 46.5405,
+    lon: 12.1357,
+    timestamp: alarmOf().createdAt,
+  };
+  await serve({
+    open: [alarmOf({ ...verified, version: 2, confirmed })],
+    "/alarms/first": new Promise(() => {}),
+  });
+  await press("case-forward");
+  expect(await screen.findByTestId("body-choice")).not.toBeChecked();
+});
+
+test("an alarm without a position shows where its track ends", async () => {
+  renderConsole({
+    open: [alarmOf({ lat: null, positionAt: null, latest: null })],
+    "/alarms/first/track": [alarmOf().latest],
+  });
+  await press("queue-row");
+  expect(await screen.findByTestId("case-position")).toHaveTextContent(
+    /Last point of the track.*46.49830, 11.81060/,
+  );
+  expect(screen.getByTestId("case-map")).toBeOnTheScreen();
+});
+
+test("a slow track still lands while its frames keep coming", async () => {
+  const { serve } = await openCase();
+  await screen.findByText(/No track/);
+  const frame = { event: "track:point", data: { alarmId: "first" } };
+  let resolve;
+  const promise = new Promise((answer) => (resolve = answer));
+  await serve({ "/alarms/first/track": promise }, frame);
+  await serve({ "/alarms/first/track": new Promise(() => {}) }, frame);
+  resolve([alarmOf().latest]);
+  await screen.findByText(/Live track: 1 point/);
+});

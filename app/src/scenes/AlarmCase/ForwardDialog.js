@@ -7,6 +7,7 @@ import ChoiceRow from "~/components/ChoiceRow";
 import TextField from "~/components/TextField";
 import CallButton from "~/scenes/Console/CallButton";
 import { joinFacts } from "~/scenes/Console/describe";
+import { useEntry } from "~/scenes/Console/drafts";
 
 import { forwardingsOf } from "./caseFacts";
 import Handover from "./Handover";
@@ -20,7 +21,7 @@ export default function ForwardDialog({ alarm, onDismiss }) {
   const bodies = useRescueBodies();
   const suggested = alarm.suggestedBodies ?? [];
   const [picked, setPicked] = useState(null);
-  const [otherName, setOtherName] = useState("");
+  const [otherName, setOtherName] = useEntry(alarm.id, "body");
   const [search, setSearch] = useState(null);
 
   const chosen = picked ?? suggested[0];
@@ -65,6 +66,7 @@ export default function ForwardDialog({ alarm, onDismiss }) {
       message={t("forward.help")}
       lacks={!forwardedTo && t("forward.choose")}
       footer={<Handover alarm={alarm} />}
+      onSent={() => setOtherName("")}
       onDismiss={onDismiss}
     >
       {suggested.map(rowOf)}

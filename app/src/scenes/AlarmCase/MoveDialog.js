@@ -1,13 +1,28 @@
+import { refusalOf } from "@mountain-rescue/core/alarm/moves";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Dialog from "~/components/Dialog";
+import errorMessage from "~/i18n/errorMessage";
+import ConsoleDialog from "~/scenes/Console/ConsoleDialog";
 import { joinFacts, nameOf } from "~/scenes/Console/describe";
 import { useDraft } from "~/scenes/Console/drafts";
-import useQueue from "~/scenes/Console/useQueue";
+import { useSession } from "~/stores";
 
 import NoteField from "./NoteField";
 import useMove from "./useMove";
+
+/** What has happened to the case behind the dialog: a cancel, a takeover, a new press. */
+function useNews(alarm, move) {
+  const { t } = useTranslation("console");
+  const myId = useSession(({ user }) => user?.id);
+  const code = refusalOf(alarm, move, myId);
+  const ownerName = alarm.operatorName ?? t("anotherOperator");
+  if (code === "alarm_ended" && alarm.status === "cancelled") {
+    return `${t("attention.standDown")}. ${errorMessage({ code })}`;
+  }
+  if (code) return errorMessage({ code, body: { ownerName } });
+  return alarm.attention === "pressedAgain" && t("pressedMeanwhile");
+}
 
 /**
  * Asks for the rest of a `move` and sends it with the note. `lacks` says what
@@ -21,14 +36,14 @@ export default function MoveDialog({
   tone,
   footer,
   children,
+  onSent,
   onDismiss,
   ...props
 }) {
   const { t } = useTranslation("console");
   const { note, excess, dropSent } = useDraft(alarm.id);
   const { run, busy, problem } = useMove(alarm);
-  // On a phone the dialog covers the console's own banner.
-  const outage = useQueue(({ dead }) => dead) && t("dead.inDialog");
+  const news = useNews(alarm, move);
   const [wasTried, setTried] = useState(false);
   const missing =
     lacks ||
@@ -39,13 +54,14 @@ export default function MoveDialog({
     setTried(true);
     if (missing || !(await run({ ...move, note: note || undefined }))) return;
     dropSent();
+    onSent?.();
     onDismiss();
   }
 
   return (
-    <Dialog
+    <ConsoleDialog
       title={joinFacts(t(`moves.${move.type}`), nameOf(alarm.caller))}
-      problem={(wasTried && missing) || problem || outage}
+      problem={!busy && ((wasTried && missing) || problem || news)}
       confirm={{ label: t(`confirm.${move.type}`), tone, busy, onPress: send }}
       onDismiss={onDismiss}
       testID={`${move.type}-dialog`}
@@ -58,6 +74,6 @@ export default function MoveDialog({
         testID="dialog-note"
       />
       {footer}
-    </Dialog>
+    </ConsoleDialog>
   );
 }

@@ -13,7 +13,7 @@ function StandDown({ alarm }) {
   const reachable = useRescueBodies().filter(
     ({ name, phone }) => phone && names.includes(name),
   );
-  const bodies = names.join("; ") || alarm.forwardedTo;
+  const bodies = names.join("; ");
   return (
     <Banner
       tone="danger"

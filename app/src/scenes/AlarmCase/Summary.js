@@ -14,9 +14,12 @@ import {
 import Ticking from "~/scenes/Console/Ticking";
 import { useSession } from "~/stores";
 
+import { forwardingsOf } from "./caseFacts";
+
 export default function Summary({ alarm }) {
   const { t } = useTranslation("console");
   const myId = useSession(({ user }) => user?.id);
+  const forwardedTo = forwardingsOf(alarm).join("; ");
   const status = statusOf(alarm);
   return (
     <>
@@ -41,6 +44,7 @@ export default function Summary({ alarm }) {
       <Text tone="muted">
         {t("arrivedAt", { time: formatTime(Date.parse(alarm.createdAt)) })} ·{" "}
         <Ticking since={alarm.createdAt} format={formatAgo} />
+        {forwardedTo && ` · ${t("events.forward", { forwardedTo })}`}
       </Text>
       <View style={styles.chips}>
         <AlarmChips alarm={alarm} />

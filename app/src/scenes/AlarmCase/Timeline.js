@@ -1,4 +1,5 @@
 import { formatDecimal } from "@mountain-rescue/core/geo/formatCoordinates";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,7 +8,7 @@ import Text from "~/components/Text";
 import { formatTime } from "~/i18n/format";
 import { joinFacts } from "~/scenes/Console/describe";
 
-function Entry({ event }) {
+const Entry = memo(function Entry({ event }) {
   const { t } = useTranslation("console");
   const { type, at, byName, note, position, forwardedTo, closeReason } = event;
   const kind = type === "verify" && !position ? "described" : type;
@@ -33,7 +34,7 @@ function Entry({ event }) {
       </View>
     </View>
   );
-}
+});
 
 /** Newest first, so that a note appears right under the field it was typed in. */
 export default function Timeline({ events }) {

@@ -10,6 +10,7 @@ import Map from "~/containers/Map";
 import useNearestPlace from "~/geodata/useNearestPlace";
 import { formatAgo } from "~/i18n/format";
 import { accuracyOf, joinFacts } from "~/scenes/Console/describe";
+import { useEntry } from "~/scenes/Console/drafts";
 import useServerNow from "~/scenes/Console/useServerNow";
 import { radius } from "~/theme";
 
@@ -38,7 +39,7 @@ export default function VerifyDialog({ alarm, track, onDismiss }) {
   const [source, setSource] = useState(
     latest && !confirmed ? "latest" : "corrected",
   );
-  const [typed, setTyped] = useState("");
+  const [typed, setTyped] = useEntry(alarm.id, "coordinates");
   const { position, problem } = parseCoordinates(typed);
   const isCorrected = source === "corrected";
   const doubt = isCorrected && problem && t(`geo:problem.${problem}`);
@@ -62,6 +63,7 @@ export default function VerifyDialog({ alarm, track, onDismiss }) {
       }}
       lacks={doubt}
       neededNote={source === "described" && t("verify.description")}
+      onSent={() => setTyped("")}
       onDismiss={onDismiss}
     >
       {latest && <LatestChoice latest={latest} {...choice("latest")} />}

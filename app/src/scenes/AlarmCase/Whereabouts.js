@@ -15,6 +15,9 @@ export default function Whereabouts({ alarm, track }) {
   const position = positionOf(alarm);
   const description = descriptionOf(alarm);
   const driftM = driftOf(alarm);
+  // An alarm can come without a position from a phone that was recording a route.
+  const lastPoint = position ? null : track?.points?.at(-1);
+  const markers = markersOf({ ...alarm, latest: latest ?? lastPoint });
   return (
     <>
       {description && (
@@ -28,10 +31,14 @@ export default function Whereabouts({ alarm, track }) {
         <Banner
           tone="warning"
           title={t("positionUnknown")}
-          message={track ? t("position.ask") : undefined}
+          message={
+            track
+              ? t(lastPoint ? "position.checkTrack" : "position.ask")
+              : undefined
+          }
         />
       )}
-      <TrackMap markers={markersOf(alarm)} track={track} />
+      <TrackMap markers={markers} track={track} />
       {driftM && (
         <Banner
           tone="warning"
@@ -49,6 +56,9 @@ export default function Whereabouts({ alarm, track }) {
           title={t(confirmed ? "position.confirmed" : "position.unconfirmed")}
           position={position}
         />
+      )}
+      {lastPoint && (
+        <PositionCard title={t("position.lastPoint")} position={lastPoint} />
       )}
     </>
   );

@@ -15,9 +15,15 @@ export function descriptionOf(alarm) {
   return verification && !verification.position ? verification.note : null;
 }
 
-export const forwardingsOf = (alarm) => [
-  ...new Set(eventsOf(alarm, "forward").map((event) => event.forwardedTo)),
-];
+/** The bodies told so far. A queue row has no events, and names only the last. */
+export const forwardingsOf = (alarm) =>
+  [
+    ...new Set(
+      [...eventsOf(alarm, "forward"), alarm].map(
+        ({ forwardedTo }) => forwardedTo,
+      ),
+    ),
+  ].filter(Boolean);
 
 /** How far the phone is from the confirmed position, unless that is GPS noise. */
 export function driftOf({ confirmed, latest }) {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Banner from "~/components/Banner";
 import Loader from "~/components/Loader";
 import errorMessage from "~/i18n/errorMessage";
+import Guard from "~/scenes/Console/Guard";
 import LoadFailure from "~/scenes/Console/LoadFailure";
 import Pane from "~/scenes/Console/Pane";
 import useReportSeen from "~/scenes/Console/useReportSeen";
@@ -23,7 +24,7 @@ function Case({ id }) {
   const { alarm, isRead, error } = useCase(id);
   const isLive = isOpen(alarm?.status);
   const track = useTrack("alarms", id, isLive);
-  useReportSeen(alarm ? [alarm] : []);
+  useReportSeen([alarm]);
 
   if (error && (!alarm || error.status === 403))
     return <LoadFailure error={error} />;
@@ -68,5 +69,9 @@ function Case({ id }) {
 
 export default function AlarmCase({ route: { params } }) {
   // The key keeps one case's dialogs and retries from ever reaching another.
-  return <Case key={params.id} id={params.id} />;
+  return (
+    <Guard key={params.id} fallback={LoadFailure}>
+      <Case id={params.id} />
+    </Guard>
+  );
 }

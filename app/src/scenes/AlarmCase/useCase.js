@@ -1,18 +1,13 @@
 import { isOpen } from "@mountain-rescue/core/alarm/status";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useMemo } from "react";
 
-import useServices from "~/hooks/useServices";
+import useFrames from "~/scenes/Console/useFrames";
 import useQueue from "~/scenes/Console/useQueue";
 
-export const caseKey = (id) => ["alarms", encodeURIComponent(id)];
+import updateCase from "./updateCase";
 
-function newest(read, listed) {
-  if (!read || !listed) return read ?? listed;
-  return listed.version < read.version
-    ? read
-    : { ...read, ...listed, caller: read.caller };
-}
+export const caseKey = (id) => ["alarms", encodeURIComponent(id)];
 
 /**
  * A case, drawn at once from its queue row and completed by a read. Reads are
@@ -20,7 +15,6 @@ function newest(read, listed) {
  * notices even when the socket is down.
  */
 export default function useCase(id) {
-  const { socket } = useServices().connection;
   const listed = useQueue(({ open, standDown }) =>
     [...(open ?? []), ...standDown].find((alarm) => alarm.id === id),
   );
@@ -33,15 +27,8 @@ export default function useCase(id) {
     if (isBehind) refetch();
   }, [isBehind, listed?.version, refetch]);
 
-  const isListed = Boolean(listed);
-  useEffect(
-    () =>
-      socket.on(
-        "alarm:status",
-        (frame) => frame.id === id && !isListed && refetch(),
-      ),
-    [id, isListed, refetch, socket],
-  );
+  useFrames("alarm:status", (frame) => frame.id === id && !listed && refetch());
 
-  return { alarm: newest(read, listed), isRead: Boolean(read), error };
+  const alarm = useMemo(() => updateCase(read, listed), [read, listed]);
+  return { alarm, isRead: Boolean(read), error };
 }

@@ -6,6 +6,7 @@ import useAction from "~/hooks/useAction";
 import useServices from "~/hooks/useServices";
 import { useFeed } from "~/scenes/Console/useQueue";
 
+import updateCase from "./updateCase";
 import { caseKey } from "./useCase";
 
 /**
@@ -30,11 +31,7 @@ export default function useMove({ id: alarmId, lastPressedAt }) {
         id: attempt.current.id,
       });
       attempt.current = null;
-      queries.setQueryData(queryKey, (read) =>
-        read?.version < moved.version
-          ? { ...read, ...moved, caller: read.caller }
-          : read,
-      );
+      queries.setQueryData(queryKey, (read) => read && updateCase(read, moved));
     } finally {
       // After a refusal too: it means that the screen is behind.
       queries.invalidateQueries({ queryKey, exact: true });

@@ -59,7 +59,8 @@ function whereLines(alarm, place, now) {
   ];
 }
 
-function whoLines({ caller, language, batteryPct, lastContactAt }, now) {
+function whoLines(alarm, now) {
+  const { caller, language, batteryPct, lastContactAt, events } = alarm;
   const { birthDate, medicalNotes, emergencyContactPhone: contact } = caller;
   return [
     line(
@@ -67,7 +68,8 @@ function whoLines({ caller, language, batteryPct, lastContactAt }, now) {
       [nameOf(caller), phoneOf(caller)].filter(Boolean).join(", "),
     ),
     line("facts.born", birthDate && birthOf(birthDate, now)),
-    line("facts.medicalNotes", medicalNotes),
+    // Until the case is read there are no events, and no profile either.
+    line("facts.medicalNotes", events ? medicalNotes : t("failure.notLoaded")),
     line("facts.contact", contact && formatPhone(contact)),
     line("facts.language", language && languageOf(language)),
     line("facts.battery", batteryPct != null && `${batteryPct}%`),

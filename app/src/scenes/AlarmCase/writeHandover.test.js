@@ -35,13 +35,15 @@ Battery: 40%
 Last contact: ${formatTime(at)} (3 min ago)`);
 });
 
-test("an unverified, inaccurate position abroad says all three", () => {
+test("an unverified, inaccurate, mocked position abroad says all four", () => {
   const text = handoverOf({
-    latest: { ...alarmOf().latest, accuracyM: 900 },
+    latest: { ...alarmOf().latest, accuracyM: 900, mocked: true },
     outsideItaly: true,
   });
   expect(text).toContain("Phone’s position, not verified");
-  expect(text).toContain("Caution: Low accuracy, Outside Italy");
+  expect(text).toContain(
+    "Caution: Low accuracy, Position set by another app, Outside Italy",
+  );
 });
 
 test("a corrected position leads, and the phone's own follows", () => {
@@ -71,6 +73,11 @@ test("with next to nothing known, it gives the description and leaves the rest o
     "Position unknown\nPlace as the caller described it: Under the cable car",
   );
   expect(text).not.toMatch(/undefined|null|NaN|false|Battery/);
+});
+
+test("medical notes that have not loaded are not passed off as none", () => {
+  const row = { events: undefined, caller: { phone: "+393471234567" } };
+  expect(handoverOf(row)).toContain("Medical notes: Not loaded yet");
 });
 
 test("in Italian, coordinates keep their decimal point", async () => {

@@ -1,33 +1,22 @@
 import { useTranslation } from "react-i18next";
 
-import { joinFacts, nameOf } from "./describe";
 import Strip from "./Strip";
-import { useNeedingAttention } from "./useQueue";
-import useReportSeen from "./useReportSeen";
+import { useWaiting } from "./Waiting";
 
-/**
- * Names what is ringing, other than the case in hand. It sits at the foot, so
- * that its arrival moves no button from under the operator's finger.
- */
-export default function AttentionBar({ shownId, onOpen }) {
+/** It sits at the foot, so that its arrival moves no button from under a finger. */
+export default function AttentionBar({ onOpen }) {
   const { t } = useTranslation("console");
-  const waiting = useNeedingAttention().filter(({ id }) => id !== shownId);
-  useReportSeen(waiting.slice(0, 1));
-  if (waiting.length === 0) return null;
-
-  const [first, ...others] = waiting;
+  const waiting = useWaiting();
+  if (!waiting) return null;
   return (
     <Strip
       tone="danger"
       icon="bell-ring"
-      message={nameOf(first.caller)}
-      title={joinFacts(
-        t(`attention.${first.attention}`),
-        others.length > 0 && t("moreWaiting", { count: others.length }),
-      )}
+      title={waiting.title}
+      message={waiting.names}
       action={{
         label: t("open"),
-        onPress: () => onOpen("AlarmCase", first.id),
+        onPress: () => onOpen("AlarmCase", waiting.id),
         testID: "console-attention-open",
       }}
       testID="console-attention"

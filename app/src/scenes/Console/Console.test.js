@@ -32,6 +32,7 @@ test("a new alarm shows what the caller told us, rings, and keeps the screen awa
   ]) {
     expect(row).toHaveTextContent(words);
   }
+  await waitFor(() => expect(row).toHaveTextContent(/km NE of .* \(TN\)/));
   await waitFor(() =>
     expect(phone.players[0]).toMatchObject({ playing: true, loop: true }),
   );
@@ -51,6 +52,48 @@ test("an alarm is reported seen once, and only with the app in front", async () 
   await act(async () => setAppState("active"));
   await serve({ open: [alarmOf(NEW)] });
   expect(post.mock.calls).toEqual([["/alarms/first/events", { type: "seen" }]]);
+});
+
+test("alarms out of view are named in the bar in turn, and only then reported seen", async () => {
+  const { post, serve } = renderConsole();
+  await screen.findByText("No open alarms");
+  const reported = () => post.mock.calls.map(([path]) => path.split("/")[2]);
+  const named = (id, fields) =>
+    alarmOf({ id, caller: { firstName: id, lastName: "Rossi" }, ...fields });
+  await serve({
+    open: [
+      named("Ada", { status: "acknowledged", attention: "abandoned" }),
+      ...["Bea", "Carla", "Dina"].map((id) => named(id, NEW)),
+    ],
+  });
+
+  const bar = await screen.findByTestId("console-attention");
+  expect(bar).toHaveTextContent(
+    /New alarm · 3 more waitingBea Rossi · Also new: Dina Rossi/,
+  );
+  expect(reported()).toEqual(["Bea", "Dina"]);
+
+  await serve({
+    open: [
+      named("Bea", { ...NEW, status: "received" }),
+      named("Carla", NEW),
+      named("Dina", { ...NEW, status: "received" }),
+    ],
+  });
+  await waitFor(() => expect(bar).toHaveTextContent(/Also new: Carla/));
+  expect(reported()).toEqual(["Bea", "Dina", "Carla"]);
+});
+
+test("an alarm that cannot be drawn leaves its row, the others and the ringing", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const broken = alarmOf({ ...NEW, id: "broken", caller: { phone: "+391" } });
+  renderConsole({ open: [broken, alarmOf()] });
+  const rows = await screen.findAllByTestId("queue-row");
+  expect(rows[0]).toHaveTextContent(/\+391/);
+  expect(rows[1]).toHaveTextContent(/Anna Rossi/);
+  await fireEventAsync.press(rows[0]);
+  await screen.findByText("Back to the queue");
+  expect(phone.players[0].playing).toBe(true);
 });
 
 test("a report that failed is made again", async () => {

@@ -5,8 +5,9 @@ import { createQueueFeed } from "~/engine/console/createQueueFeed";
 import { systemClock } from "~/engine/systemClock";
 import useServices from "~/hooks/useServices";
 
+import createSeenReporter from "./createSeenReporter";
 import { FeedContext } from "./useQueue";
-import { SeenContext, createSeenReporter } from "./useReportSeen";
+import { SeenContext } from "./useReportSeen";
 
 const RETRY_EVERY_MS = 5000;
 

@@ -33,6 +33,17 @@ export default function PositionCard({ title, position }) {
           testID="case-place"
         />
       )}
+      <AgeRow
+        icon="clock-outline"
+        label={t("facts.taken")}
+        at={position.timestamp}
+        testID="case-position-age"
+      />
+      <FactRow
+        icon="map-marker-radius"
+        label={t("facts.accuracy")}
+        value={formatAccuracy(position.accuracyM)}
+      />
       {coordinateForms(position).map(([form, text]) => (
         <FactRow
           key={form}
@@ -44,11 +55,6 @@ export default function PositionCard({ title, position }) {
           testID={`coordinates-${form}`}
         />
       ))}
-      <FactRow
-        icon="map-marker-radius"
-        label={t("facts.accuracy")}
-        value={formatAccuracy(position.accuracyM)}
-      />
       {position.altitudeM != null && (
         <FactRow
           icon="image-filter-hdr"
@@ -56,12 +62,6 @@ export default function PositionCard({ title, position }) {
           value={formatMetres(position.altitudeM)}
         />
       )}
-      <AgeRow
-        icon="clock-outline"
-        label={t("facts.taken")}
-        at={position.timestamp}
-        testID="case-position-age"
-      />
     </Card>
   );
 }

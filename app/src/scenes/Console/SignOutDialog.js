@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
-import Dialog from "~/components/Dialog";
 import useAction from "~/hooks/useAction";
 import useServices from "~/hooks/useServices";
 import { useSession } from "~/stores";
 
+import ConsoleDialog from "./ConsoleDialog";
 import { discardDrafts, useHasDrafts } from "./drafts";
 import useQueue from "./useQueue";
 
@@ -23,7 +23,7 @@ export default function SignOutDialog({ onDismiss }) {
   });
 
   return (
-    <Dialog
+    <ConsoleDialog
       title={t("leave.title")}
       message={t("leave.message")}
       problem={signOut.problem}
@@ -39,6 +39,6 @@ export default function SignOutDialog({ onDismiss }) {
         <Banner tone="warning" message={t("leave.cases", { count })} />
       )}
       {hasDrafts && <Banner tone="warning" message={t("leave.drafts")} />}
-    </Dialog>
+    </ConsoleDialog>
   );
 }

@@ -23,14 +23,14 @@ function wordsFor({ points, error }, t) {
 export default function TrackMap({ markers, track }) {
   const styles = useStyles();
   const { t } = useTranslation("console");
-  const { isQueueBeside } = usePanes();
+  const { mapHeight } = usePanes();
   return (
     <View style={styles.frame}>
       {markers.length > 0 && (
         <Map
           markers={markers}
           track={track?.points}
-          style={{ height: isQueueBeside ? 340 : 260 }}
+          style={{ height: mapHeight }}
           accessibilityLabel={t("track.map")}
           testID="case-map"
         />

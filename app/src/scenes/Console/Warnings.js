@@ -6,7 +6,7 @@ import { formatTime } from "~/i18n/format";
 import { soundState } from "~/lib/sound";
 
 import Strip from "./Strip";
-import useQueue, { useNeedingAttention } from "./useQueue";
+import useQueue from "./useQueue";
 import useRinging from "./useRinging";
 import useSoundTest from "./useSoundTest";
 
@@ -16,12 +16,13 @@ export default function Warnings() {
   const testSound = useSoundTest();
   const isAudible = useStore(soundState, (sound) => sound.audible);
   const [hasShiftStarted, setShiftStarted] = useState(false);
+  const isAnyoneWaiting = useQueue(({ ringing }) => ringing.length > 0);
   const isDead = useQueue((queue) => queue.dead);
   const lastSuccessAt = useQueue((queue) => queue.lastSuccessAt);
   // An outage is known by its last success, so the next one rings again.
   const [silencedOutage, setSilencedOutage] = useState();
   const ringsForOutage = isDead && silencedOutage !== lastSuccessAt;
-  useRinging(useNeedingAttention().length > 0 || ringsForOutage);
+  useRinging(isAnyoneWaiting || ringsForOutage);
 
   async function startShift() {
     await testSound();

@@ -72,6 +72,7 @@ export function doubtsOf(alarm) {
     !isTyped &&
       isLowAccuracy(position.accuracyM) &&
       doubt("lowAccuracy", "map-marker-radius"),
+    position.mocked && doubt("mocked", "map-marker-alert"),
     alarm.outsideItaly && doubt("outsideItaly", "flag"),
     alarm.nearBorder && doubt("nearBorder", "flag-outline"),
   ].filter(Boolean);

@@ -13,12 +13,28 @@ const useDrafts = create(
   }),
 );
 
+const useEntries = create(() => ({}));
+
+const useKey = (alarmId) => `${useSession(({ user }) => user?.id)}/${alarmId}`;
+
+/**
+ * `[text, setText]` for a dialog's own `field`. It is still there after the
+ * operator has left the dialog to answer another alarm.
+ */
+export function useEntry(alarmId, field) {
+  const key = `${useKey(alarmId)}/${field}`;
+  return [
+    useEntries((entries) => entries[key] ?? ""),
+    (text) => useEntries.setState({ [key]: text }),
+  ];
+}
+
 /**
  * The unsent note of a case. The note field and every dialog
  * share it, so text typed in a dialog that closes is still there to be sent.
  */
 export function useDraft(alarmId) {
-  const key = `${useSession(({ user }) => user?.id)}/${alarmId}`;
+  const key = useKey(alarmId);
   const draft = useDrafts((drafts) => drafts[key] ?? "");
   const note = draft.trim();
   return {
@@ -37,4 +53,7 @@ export function useDraft(alarmId) {
 export const useHasDrafts = () =>
   useDrafts((drafts) => Object.values(drafts).some(Boolean));
 
-export const discardDrafts = () => useDrafts.setState({}, true);
+export function discardDrafts() {
+  useDrafts.setState({}, true);
+  useEntries.setState({}, true);
+}

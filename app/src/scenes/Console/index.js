@@ -17,6 +17,7 @@ import FeedChip from "./FeedChip";
 import useOpen from "./useOpen";
 import usePanes from "./usePanes";
 import useQueue from "./useQueue";
+import Waiting from "./Waiting";
 import Warnings from "./Warnings";
 
 /** What every console screen sits in: the header, the warnings and the queue. */
@@ -67,18 +68,20 @@ export default function Console({ state, navigation, children }) {
           />
         </EmptyState>
       ) : (
-        <View style={[styles.page, insets]}>
-          <Warnings />
-          <View style={styles.panes}>
-            {isQueueBeside && (
-              <View style={[styles.queue, { width: queueWidth }]}>
-                <QueueList selectedId={params?.id} onOpen={open} />
-              </View>
-            )}
-            <View style={styles.page}>{children}</View>
+        <Waiting shownId={params?.id}>
+          <View style={[styles.page, insets]}>
+            <Warnings />
+            <View style={styles.panes}>
+              {isQueueBeside && (
+                <View style={[styles.queue, { width: queueWidth }]}>
+                  <QueueList selectedId={params?.id} onOpen={open} />
+                </View>
+              )}
+              <View style={styles.page}>{children}</View>
+            </View>
+            <AttentionBar onOpen={open} />
           </View>
-          <AttentionBar shownId={params?.id} onOpen={open} />
-        </View>
+        </Waiting>
       )}
     </View>
   );

@@ -9,12 +9,3 @@ export default function useQueue(select) {
   const feed = useFeed();
   return useSyncExternalStore(feed.subscribe, () => select(feed.getState()));
 }
-
-/** What the console rings for: alarms oldest first, then stand-downs. */
-export function useNeedingAttention() {
-  const open = useQueue((queue) => queue.open);
-  const standDown = useQueue((queue) => queue.standDown);
-  return [...(open ?? []), ...standDown].filter(
-    (alarm) => alarm.needsAttention,
-  );
-}

@@ -1,39 +1,39 @@
-import { createContext, useContext, useEffect } from "react";
+import { createContext, useContext, useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
+
+import { useFeed } from "./useQueue";
 
 export const SeenContext = createContext(null);
 
 /**
- * Reports each alarm once. One report goes at a time, so that a long queue
- * leaves the browser's few connections free for the operator's moves.
+ * Tells callers "Received by centre", unless the console is hidden. Of the
+ * `alarms` that are drawn, `isInView(id)` picks those that the operator can see.
+ * Each fetch looks again, which retries a failure, and so does the function given.
  */
-export function createSeenReporter(api) {
-  const reported = new Set();
-  let line = Promise.resolve();
-  return (id) => {
-    if (reported.has(id)) return;
-    reported.add(id);
-    line = line
-      .then(() => api.post(`/alarms/${id}/events`, { type: "seen" }))
-      .catch(() => reported.delete(id));
-  };
-}
-
-/**
- * Tells the caller "Received by centre" for the `alarms` that are drawn, unless
- * the console is hidden. Each fetch brings a new list, which retries a failure.
- */
-export default function useReportSeen(alarms) {
+export default function useReportSeen(alarms, isInView = () => true) {
   const reportSeen = useContext(SeenContext);
+  const feed = useFeed();
+  const unseen = alarms
+    .filter((alarm) => alarm?.status === "sent")
+    .map(({ id }) => id);
+
+  function look() {
+    if (AppState.currentState !== "active") return;
+    unseen.forEach(async (id) => (await isInView(id)) && reportSeen(id));
+  }
+
+  const onChange = useEffectEvent(look);
+  const unseenKey = unseen.join();
   useEffect(() => {
-    function reportIfVisible() {
-      if (AppState.currentState !== "active") return;
-      for (const { id, status } of alarms) {
-        if (status === "sent") reportSeen(id);
-      }
-    }
-    reportIfVisible();
-    const returns = AppState.addEventListener("change", reportIfVisible);
-    return () => returns.remove();
-  }, [alarms, reportSeen]);
+    if (!unseenKey) return;
+    onChange();
+    const returns = AppState.addEventListener("change", () => onChange());
+    const stopListening = feed.subscribe(() => onChange());
+    return () => {
+      returns.remove();
+      stopListening();
+    };
+  }, [feed, unseenKey]);
+
+  return look;
 }

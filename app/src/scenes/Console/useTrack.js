@@ -1,13 +1,12 @@
 import { SECOND } from "@mountain-rescue/core/time";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useMemo } from "react";
 
-import useServices from "~/hooks/useServices";
+import { singleFlight } from "~/engine/support/singleFlight";
 
+import useFrames from "./useFrames";
 import { useFeed } from "./useQueue";
 
-// A phone that finds signal sends its backlog at once, a frame for each point.
-const GATHER_MS = 100;
 const WITHOUT_FRAMES_MS = 15 * SECOND;
 
 /**
@@ -15,7 +14,6 @@ const WITHOUT_FRAMES_MS = 15 * SECOND;
  * a fetch: the server alone merges, orders and limits what an operator sees.
  */
 export default function useTrack(collection, id, enabled = true) {
-  const { socket } = useServices().connection;
   const feed = useFeed();
   const { data, error, refetch } = useQuery({
     queryKey: [collection, encodeURIComponent(id), "track"],
@@ -23,21 +21,14 @@ export default function useTrack(collection, id, enabled = true) {
     enabled,
   });
 
-  useEffect(() => {
-    let timer = null;
-    const stopListening = socket.on("track:point", ({ alarmId, routeId }) => {
-      if (id !== alarmId && id !== routeId) return;
-      timer ??= setTimeout(() => {
-        timer = null;
-        refetch();
-        feed.refresh();
-      }, GATHER_MS);
-    });
-    return () => {
-      stopListening();
-      clearTimeout(timer);
-    };
-  }, [feed, id, refetch, socket]);
+  // A refetch discards the one under way, so on a slow link none would ever land.
+  const catchUp = useMemo(
+    () => singleFlight(() => Promise.all([refetch(), feed.refresh()])),
+    [feed, refetch],
+  );
+  useFrames("track:point", ({ alarmId, routeId }) => {
+    if (id === alarmId || id === routeId) catchUp();
+  });
 
   const isPermitted = enabled && error?.status !== 403;
   return { points: isPermitted ? data : undefined, error };

@@ -1,8 +1,10 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import Chip from "~/components/Chip";
 import ListRow from "~/components/ListRow";
+import useNearestPlace from "~/geodata/useNearestPlace";
 import { formatElapsed } from "~/i18n/format";
 import AlarmChips from "~/scenes/Console/AlarmChips";
 import {
@@ -11,15 +13,19 @@ import {
   joinFacts,
   nameOf,
   phoneOf,
+  positionOf,
   statusOf,
 } from "~/scenes/Console/describe";
+import Guard from "~/scenes/Console/Guard";
 import Ticking from "~/scenes/Console/Ticking";
 import { useSession } from "~/stores";
 
-function AlarmRow({ alarm, selected, onOpen, testID }) {
+function Row({ alarm, ...props }) {
   const { t } = useTranslation("console");
   const myId = useSession(({ user }) => user?.id);
   const { caller, latest, attention } = alarm;
+  const place = useNearestPlace(positionOf(alarm));
+  const contact = joinFacts(phoneOf(caller), latest && accuracyOf(latest));
   const status = statusOf(alarm);
   const look = attention ? { icon: "bell-ring", tone: "danger" } : status;
 
@@ -28,11 +34,9 @@ function AlarmRow({ alarm, selected, onOpen, testID }) {
       icon={look.icon}
       tone={look.tone}
       title={nameOf(caller)}
-      detail={joinFacts(phoneOf(caller), latest && accuracyOf(latest))}
+      detail={place ? `${contact}\n${place}` : contact}
       figure={<Ticking since={alarm.createdAt} format={formatElapsed} />}
-      selected={selected}
-      onPress={() => onOpen("AlarmCase", alarm.id)}
-      testID={testID}
+      {...props}
     >
       {attention && <Chip tone="danger" label={t(`attention.${attention}`)} />}
       {!["unacknowledged", "standDown"].includes(attention) && (
@@ -46,9 +50,24 @@ function AlarmRow({ alarm, selected, onOpen, testID }) {
   );
 }
 
-// Every fetch brings new objects, and a long queue must not redraw for each.
-const isSame = (before, after) =>
-  before.selected === after.selected &&
-  JSON.stringify(before.alarm) === JSON.stringify(after.alarm);
+function AlarmRow({ alarm, onOpen, rowRef, ...rest }) {
+  const props = { ...rest, onPress: () => onOpen("AlarmCase", alarm.id) };
+  const bareRow = () => (
+    <ListRow
+      icon="bell-ring"
+      tone="danger"
+      title={nameOf(alarm.caller)}
+      detail={alarm.caller?.phone}
+      {...props}
+    />
+  );
+  return (
+    <View ref={rowRef(alarm.id)} collapsable={false}>
+      <Guard fallback={bareRow}>
+        <Row alarm={alarm} {...props} />
+      </Guard>
+    </View>
+  );
+}
 
-export default memo(AlarmRow, isSame);
+export default memo(AlarmRow);

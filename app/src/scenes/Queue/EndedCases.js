@@ -1,11 +1,9 @@
 import { hasEnded } from "@mountain-rescue/core/alarm/status";
 import { MINUTE } from "@mountain-rescue/core/time";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import ListRow from "~/components/ListRow";
-import useServices from "~/hooks/useServices";
 import { formatTime } from "~/i18n/format";
 import {
   handlingOf,
@@ -13,27 +11,25 @@ import {
   nameOf,
   statusOf,
 } from "~/scenes/Console/describe";
+import useFrames from "~/scenes/Console/useFrames";
 
 import ShortList from "./ShortList";
 
 const latestFirst = (alarms) =>
   alarms
     .filter((alarm) => !alarm.standDownPending)
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+    .sort((a, b) => Date.parse(b.endedAt) - Date.parse(a.endedAt));
 
 export default function EndedCases({ selectedId, onOpen }) {
   const { t } = useTranslation("console");
-  const { socket } = useServices().connection;
   const query = useQuery({
     queryKey: ["alarms?status=ended"],
     select: latestFirst,
     refetchInterval: MINUTE,
   });
-  const { refetch } = query;
-  useEffect(
-    () =>
-      socket.on("alarm:status", ({ status }) => hasEnded(status) && refetch()),
-    [refetch, socket],
+  useFrames(
+    "alarm:status",
+    ({ status }) => hasEnded(status) && query.refetch(),
   );
 
   return (
@@ -50,7 +46,7 @@ export default function EndedCases({ selectedId, onOpen }) {
             tone={tone}
             title={nameOf(alarm.caller)}
             detail={joinFacts(label, handlingOf(alarm), alarm.forwardedTo)}
-            figure={formatTime(Date.parse(alarm.updatedAt))}
+            figure={formatTime(Date.parse(alarm.endedAt))}
             selected={alarm.id === selectedId}
             onPress={() => onOpen("AlarmCase", alarm.id)}
             testID="ended-row"
