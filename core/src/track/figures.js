@@ -18,6 +18,12 @@ export const emptyFigures = () => ({
 export const isMeasurable = (point) =>
   isUsablePosition(point) && !(point.accuracyM > GOOD_ACCURACY_M);
 
+/** A line bridges what the figures bridge, unless nothing better is known. */
+export function drawnPoints(points) {
+  const measured = points.filter(isMeasurable);
+  return measured.length > 0 ? measured : points.filter(isUsablePosition);
+}
+
 /** The figures after one more point. Nothing is counted across a pause. */
 export function addPoint(figures, point) {
   const { timestamp, segment = 0 } = point;
