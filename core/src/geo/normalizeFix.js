@@ -23,6 +23,8 @@ export function normalizeFix(location, { now, geoid }) {
       ? Math.round((coords.altitude - seaLevelM) * 10) / 10
       : null,
     timestamp: timeOf(location, now),
+    // Android says when another app supplied the position.
+    ...(location.mocked && { mocked: true }),
   };
 }
 

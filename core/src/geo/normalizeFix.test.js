@@ -31,6 +31,11 @@ test("keeps a good fix, with whole milliseconds", () => {
   });
 });
 
+test("a position supplied by another app is flagged, and kept", () => {
+  const coords = { latitude: 46.434, longitude: 11.851 };
+  assert.equal(normalizeFix({ coords, mocked: true }, { now }).mocked, true);
+});
+
 test("0,0 and impossible coordinates are no fix", () => {
   assert.equal(read({ latitude: 0, longitude: 0 }), null);
   assert.equal(read({ latitude: 91 }), null);
