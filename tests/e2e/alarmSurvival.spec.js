@@ -1,17 +1,15 @@
 import { MINUTE } from "@mountain-rescue/core/time";
 
-import { expect, test } from "./support/fixtures.js";
+import {
+  FAKE_CLOCK,
+  NOT_SENT,
+  openAlarms,
+  openStep2,
+  statusOf,
+  test,
+} from "./alarmSteps.js";
+import { expect } from "./support/fixtures.js";
 import { holdToSend, pressAndConfirm, raiseAlarm } from "./support/steps.js";
-
-const FAKE_CLOCK = { fakeClock: true };
-const NOT_SENT = "Not sent – no data coverage, keep calling 112";
-
-const statusOf = (page) => page.getByTestId("alarm-status");
-
-async function openAlarms(server) {
-  const operator = await server.signInOperator();
-  return (await operator.request("GET", "/alarms?status=open")).body;
-}
 
 test("an unsent alarm survives a reload and is sent once", async ({
   openPhone,
@@ -101,7 +99,7 @@ test("a second phone takes over the open alarm and signs the first out", async (
   const second = await openPhone({ number: first.number });
   await expect(statusOf(second.page)).toHaveText("Sent");
   await expect(second.page.getByTestId("alarm-sharing")).toContainText(
-    "raised on another phone",
+    "not sending its position",
   );
   await expect(first.page.getByTestId("signed-out-reason")).toBeVisible();
   await expect(first.page.getByTestId("call-112")).toBeVisible();
@@ -112,28 +110,21 @@ test("a second phone takes over the open alarm and signs the first out", async (
 });
 
 test("with no fix at all the alarm goes, and the position follows", async ({
-  openPhone,
-  openConsole,
+  openBoth,
   server,
 }) => {
-  const [phone, desk] = await Promise.all([
-    openPhone({ ...FAKE_CLOCK, position: null }),
-    openConsole(),
-  ]);
-  await phone.page.getByTestId("home-alarm").click();
-  await phone.page.getByTestId("alarm-called-yes").click();
-  await phone.page.clock.fastForward(MINUTE + 2000);
-  await expect(
-    phone.page.getByText("No GPS fix – move to open sky"),
-  ).toBeVisible();
-  await holdToSend(phone.page, FAKE_CLOCK);
-  await expect(desk.page.getByTestId("queue-row")).toContainText(
+  const { page, desk, moveTo } = await openBoth({ position: null });
+  await openStep2(page);
+  await page.clock.fastForward(MINUTE + 2000);
+  await expect(page.getByText("No GPS fix – move to open sky")).toBeVisible();
+  await holdToSend(page, FAKE_CLOCK);
+  await expect(desk.getByTestId("queue-row")).toContainText(
     /position unknown/i,
   );
 
-  await phone.moveTo({ lat: 46.5, lon: 11.8 });
-  await expect(phone.page.getByTestId("coordinates")).toContainText("46.50000");
-  await phone.page.clock.fastForward(30_000);
+  await moveTo({ lat: 46.5, lon: 11.8 });
+  await expect(page.getByTestId("coordinates")).toContainText("46.50000");
+  await page.clock.fastForward(30_000);
   await expect
     .poll(() => openAlarms(server))
     .toMatchObject([{ lat: null, latest: { lat: 46.5, lon: 11.8 } }]);
