@@ -23,7 +23,9 @@ export async function backUp(file, options) {
     }
     try {
       await writeFile(draft, "", { mode: 0o600 });
-      await runClient("pg_dump", url, ["--format=custom", "--file", draft]);
+      // Light compression leaves the processor to the running service.
+      const args = ["--format=custom", "--compress=1", "--file", draft];
+      await runClient("pg_dump", url, args);
       await rename(draft, file);
     } finally {
       await rm(draft, { force: true });
@@ -38,6 +40,11 @@ export async function restore(file, options) {
       throw new Error(
         "the database is not empty: choose a new DATABASE_URL or DATA_DIR.",
       );
+    }
+    // pg_restore reports success for some damaged files, having loaded nothing.
+    const { stdout } = await runClient("pg_restore", url, ["--list", file]);
+    if (!/ TABLE DATA \S+ alarms /.test(stdout)) {
+      throw new Error("it is damaged, or not a backup of this service.");
     }
     const args = ["--single-transaction", "--no-owner", "--no-acl", file];
     await runClient("pg_restore", url, args);

@@ -136,6 +136,14 @@ describe("beside a running demo", { timeout: 240_000 }, () => {
     const elsewhere = { DATA_DIR: makeScratchDir() };
     t.after(() => rmSync(elsewhere.DATA_DIR, { recursive: true }));
     await refused(`backup ${file} --demo`, elsewhere, /database is empty/);
+    const damaged = `${file}.crlf`;
+    const bytes = readFileSync(file, "latin1");
+    writeFileSync(damaged, bytes.replaceAll("\n", "\r\n"), "latin1");
+    await refused(
+      `restore ${damaged} --demo`,
+      elsewhere,
+      /^Nothing was restored/,
+    );
     await output(`restore ${file} --demo`, elsewhere);
     assert.match(await output("operator list --demo", elsewhere), /Demo/);
   });
