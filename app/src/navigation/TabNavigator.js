@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "~/components/Icon";
+import useServices from "~/hooks/useServices";
 import { fonts, useTheme } from "~/theme";
 
 import Header from "./Header";
@@ -11,11 +13,21 @@ const Tab = createBottomTabNavigator();
 
 const ICONS = { Home: "home", Routes: "map-marker-path", Profile: "account" };
 
-/** Bottom tabs for `scenes`, given by tab name. */
+const RAIL_FROM_WIDTH = 900;
+const RAIL = {
+  tabBarPosition: "left",
+  tabBarVariant: "material",
+  tabBarLabelPosition: "below-icon",
+};
+
+/** Tabs for `scenes`, given by tab name: at the bottom, or at the side of a wide portal. */
 export default function TabNavigator({ scenes }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const { isPhone } = useServices();
+  const { width } = useWindowDimensions();
+  const hasRail = !isPhone && width >= RAIL_FROM_WIDTH;
 
   function screenOptions({ route }) {
     const id = route.name.toLowerCase();
@@ -36,7 +48,7 @@ export default function TabNavigator({ scenes }) {
         fontSize: 13,
         lineHeight: 18,
       },
-      tabBarStyle: { height: 58 + bottom },
+      ...(hasRail ? RAIL : { tabBarStyle: { height: 58 + bottom } }),
     };
   }
 
