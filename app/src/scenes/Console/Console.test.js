@@ -117,6 +117,33 @@ test("an alarm without a position or a name still has its row", async () => {
   expect(row).toHaveTextContent(/Position unknown/);
 });
 
+test("a row makes its place no fresher or more exact than it is", async () => {
+  const { latest } = alarmOf();
+  renderConsole({
+    open: [
+      alarmOf({ latest: { ...latest, timestamp: "2027-01-06T09:20:00Z" } }),
+      alarmOf({ id: "typed", confirmed: { ...latest, accuracyM: null } }),
+    ],
+  });
+  const [old, typed] = await screen.findAllByTestId("queue-row");
+  expect(old).toHaveTextContent(/Old position/);
+  expect(typed).toHaveTextContent(/accuracy unknown/);
+});
+
+test("an ended case is listed by when it ended, and says who was told", async () => {
+  const closed = alarmOf({
+    status: "closed",
+    forwardedTo: "Aiut Alpin",
+    endedAt: "2027-01-06T08:15:00Z",
+    updatedAt: "2027-01-06T09:45:00Z",
+  });
+  renderConsole({ ended: [closed], "/alarms/first": closed });
+  const row = await screen.findByTestId("ended-row");
+  expect(row).toHaveTextContent(/:15/);
+  await fireEventAsync.press(row);
+  await screen.findByText(/Arrived at .* Forwarded to Aiut Alpin/);
+});
+
 test("a 403 replaces the case with Not permitted", async () => {
   const { serve } = renderConsole({ open: [alarmOf()] });
   await fireEventAsync.press(await screen.findByTestId("queue-row"));

@@ -10,6 +10,8 @@ import { formatAccuracy, formatAgo, formatTime } from "~/i18n/format";
 // The row, the case and the handover all take their words from here.
 const t = i18n.getFixedT(null, "console");
 
+const OLD_AFTER_MS = 5 * MINUTE;
+
 const STATUS_LOOKS = {
   sent: { icon: "bell-ring", tone: "danger" },
   received: { icon: "bell-ring", tone: "danger" },
@@ -45,6 +47,8 @@ export const positionOf = ({ confirmed, latest }) => confirmed ?? latest;
 export const arrivedLate = ({ createdAt, pressedAt }) =>
   Date.parse(createdAt) - Date.parse(pressedAt) >= MINUTE;
 
+export const isOld = (at, now) => now - Date.parse(at) > OLD_AFTER_MS;
+
 export const accuracyOf = ({ accuracyM }) =>
   accuracyM == null ? t("accuracyUnknown") : formatAccuracy(accuracyM);
 
@@ -68,7 +72,12 @@ export function doubtsOf(alarm) {
   if (!position) return [doubt("positionUnknown", "map-marker-question")];
   // A position that an operator typed or tapped has no accuracy to be low.
   const isTyped = alarm.confirmed && position.accuracyM == null;
+  // With no fix, a phone sends the last that it had, which may be from the car park.
+  const cameOld =
+    !alarm.confirmed &&
+    isOld(position.timestamp, Date.parse(alarm.lastContactAt));
   return [
+    cameOld && doubt("oldPosition", "map-clock"),
     !isTyped &&
       isLowAccuracy(position.accuracyM) &&
       doubt("lowAccuracy", "map-marker-radius"),

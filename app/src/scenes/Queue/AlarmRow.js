@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Chip from "~/components/Chip";
 import ListRow from "~/components/ListRow";
@@ -23,9 +23,10 @@ import { useSession } from "~/stores";
 function Row({ alarm, ...props }) {
   const { t } = useTranslation("console");
   const myId = useSession(({ user }) => user?.id);
-  const { caller, latest, attention } = alarm;
-  const place = useNearestPlace(positionOf(alarm));
-  const contact = joinFacts(phoneOf(caller), latest && accuracyOf(latest));
+  const { caller, attention } = alarm;
+  const position = positionOf(alarm);
+  const place = useNearestPlace(position);
+  const contact = joinFacts(phoneOf(caller), position && accuracyOf(position));
   const status = statusOf(alarm);
   const look = attention ? { icon: "bell-ring", tone: "danger" } : status;
 
@@ -62,7 +63,7 @@ function AlarmRow({ alarm, onOpen, rowRef, ...rest }) {
     />
   );
   return (
-    <View ref={rowRef(alarm.id)} collapsable={false}>
+    <View ref={rowRef(alarm.id)} collapsable={false} style={styles.row}>
       <Guard fallback={bareRow}>
         <Row alarm={alarm} {...props} />
       </Guard>
@@ -71,3 +72,6 @@ function AlarmRow({ alarm, onOpen, rowRef, ...rest }) {
 }
 
 export default memo(AlarmRow);
+
+// A browser can then lay out and paint each ticking row by itself.
+const styles = StyleSheet.create({ row: { contain: "content" } });
