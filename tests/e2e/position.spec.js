@@ -14,12 +14,18 @@ test("check 2: Position shows coordinates, accuracy and a place name", async ({
   await page.getByTestId("home-position").click();
 
   const fact = (id) => expect(page.getByTestId(`position-${id}`));
-  await fact("decimal").toHaveText("46.49830, 11.81060");
-  await fact("dms").toHaveText("46°29′53.9″ N, 11°48′38.2″ E");
+  await fact("decimal-latitude").toHaveText("46.49830");
+  await fact("decimal-longitude").toHaveText("11.81060");
+  await fact("dms-latitude").toHaveText("46°29′53.9″ N");
+  await fact("dms-longitude").toHaveText("11°48′38.2″ E");
   await fact("accuracy").toHaveText("±8 m");
-  await fact("altitude").toHaveText("2,240 m above sea level");
+  await fact("altitude").toHaveText("2,240 m");
   await fact("place").toHaveText(/^\d\.\d\skm NE of Canazei \(TN\)$/);
 
+  await page.getByTestId("position-dms").click();
+  await expect
+    .poll(() => clipboardOf(page))
+    .toBe("46°29′53.9″ N, 11°48′38.2″ E");
   await page.getByTestId("position-copy").click();
   await expect.poll(() => clipboardOf(page)).toBe("46.49830, 11.81060");
   await page.getByTestId("position-share").click();
@@ -33,7 +39,7 @@ test("check 2: Position shows coordinates, accuracy and a place name", async ({
   );
   await page.getByTestId("position-refresh").click();
   await moveTo({ ...DOLOMITES, lat: 46.5 });
-  await fact("decimal").toHaveText("46.50000, 11.81060");
+  await fact("decimal-latitude").toHaveText("46.50000");
   await expect(page.getByTestId("gps-notice")).toBeHidden();
 });
 

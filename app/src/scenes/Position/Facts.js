@@ -6,57 +6,42 @@ import { useTranslation } from "react-i18next";
 
 import Card from "~/components/Card";
 import FactRow from "~/components/FactRow";
-import useCopy from "~/hooks/useCopy";
+import Figures from "~/components/Figures";
 import { formatAccuracy, formatAgo, formatMetres } from "~/i18n/format";
+
+import CoordinateRow from "./CoordinateRow";
 
 export default function Facts({ fix, quality, isStale, ageMs, place }) {
   const { t } = useTranslation("position");
-  const copy = useCopy();
-  const coordinates = (id, icon, value) => (
-    <FactRow
-      icon={icon}
-      label={t(id)}
-      value={value}
-      onPress={() => copy(value)}
-      accessibilityHint={t("copyCoordinates")}
-      testID={`position-${id}`}
-    />
-  );
+  const { accuracyM, altitudeM } = fix;
+  const figures = [
+    ["accuracy", formatAccuracy(accuracyM), quality === "weak"],
+    ["altitude", altitudeM === null ? t("unknown") : formatMetres(altitudeM)],
+    ["updated", formatAgo(ageMs), isStale],
+  ].map(([id, value, isDoubtful]) => ({
+    testID: `position-${id}`,
+    label: t(id),
+    value,
+    tone: isDoubtful ? "warning" : undefined,
+  }));
 
   return (
-    <Card>
-      {coordinates("decimal", "crosshairs-gps", formatDecimal(fix))}
-      {coordinates("dms", "compass-outline", formatDms(fix))}
-      <FactRow
-        icon="radius-outline"
-        label={t("accuracy")}
-        value={formatAccuracy(fix.accuracyM)}
-        tone={quality === "weak" ? "warning" : undefined}
-        testID="position-accuracy"
-      />
-      <FactRow
-        icon="image-filter-hdr"
-        label={t("altitude")}
-        value={
-          fix.altitudeM === null
-            ? t("unknown")
-            : t("aboveSea", { altitude: formatMetres(fix.altitudeM) })
-        }
-        testID="position-altitude"
-      />
-      <FactRow
-        icon="home-group"
-        label={t("place")}
-        value={place ?? t("unknown")}
-        testID="position-place"
-      />
-      <FactRow
-        icon="clock-outline"
-        label={t("updated")}
-        value={formatAgo(ageMs)}
-        tone={isStale ? "warning" : undefined}
-        testID="position-age"
-      />
-    </Card>
+    <>
+      <Card>
+        <CoordinateRow
+          isMain
+          text={formatDecimal(fix)}
+          testID="position-decimal"
+        />
+        <CoordinateRow text={formatDms(fix)} testID="position-dms" />
+        <FactRow
+          icon="home-group"
+          label={t("place")}
+          value={place ?? t("unknown")}
+          testID="position-place"
+        />
+      </Card>
+      <Figures figures={figures} />
+    </>
   );
 }

@@ -17,8 +17,12 @@ async function open({ ageMs = 0, ...changes } = {}) {
 
 test("shows a fix in both notations, with its place", async () => {
   await open();
-  expect(await screen.findByText("46.00000, 11.25000")).toBeOnTheScreen();
-  expect(screen.getByText("46°00′00.0″ N, 11°15′00.0″ E")).toBeOnTheScreen();
+  expect(await screen.findByTestId("position-decimal")).toHaveTextContent(
+    /^Latitude46\.00000Longitude11\.25000/,
+  );
+  expect(screen.getByTestId("position-dms")).toHaveTextContent(
+    /^46°00′00\.0″ N11°15′00\.0″ E/,
+  );
   expect(screen.getByTestId("position-place")).toHaveTextContent(
     / of .+ \(TN\)/,
   );

@@ -30,7 +30,7 @@ function CurrentPosition() {
       map={
         <UserMap fix={fix} isStale={isStale} accessibilityLabel={t("map")} />
       }
-      reserve={490}
+      reserve={440}
       footer={<Actions fix={fix} isStale={isStale} place={place} />}
       testID="position-screen"
     >
