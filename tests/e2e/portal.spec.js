@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { formatPhone } from "@mountain-rescue/core/account/phone";
+
 import { expect, test } from "./support/fixtures.js";
 import { TABLET } from "./support/openApp.js";
 import {
@@ -72,7 +74,9 @@ test("links, reload and back work, with none of the phone's code", async ({
   await page.getByTestId("tab-profile").click();
   await expect(page).toHaveURL(/\/portal\/profile$/);
   await page.reload();
-  await expect(page.getByTestId("profile-phone")).toHaveText(account.phone);
+  await expect(page.getByTestId("profile-phone")).toHaveText(
+    formatPhone(account.phone),
+  );
 
   expect(requested.filter((url) => /PhoneRoot|\.wasm/.test(url))).toEqual([]);
 });

@@ -1,3 +1,5 @@
+import { formatPhone } from "@mountain-rescue/core/account/phone";
+
 import { expect, test } from "./support/fixtures.js";
 import {
   giveName,
@@ -21,7 +23,11 @@ test("an edited profile is saved, and the number is read-only", async ({
 }) => {
   const { page, number } = await openPhone();
   await page.getByTestId("tab-profile").click();
-  await expect(page.getByTestId("profile-phone")).toHaveText(number);
+  await expect(page.getByTestId("profile-phone")).toHaveText(
+    formatPhone(number),
+  );
+  await page.getByTestId("profile-first-name").fill("Annalisa");
+  await expect(page.getByTestId("profile-save")).toBeInViewport({ ratio: 1 });
   await page.getByTestId("profile-medical-notes").fill("Allergic to wasps");
   await page.getByTestId("profile-save").click();
   await expect(page.getByTestId("toast")).toContainText("Profile saved");
@@ -83,7 +89,9 @@ test("deletion during an alarm waits, and says so", async ({ openPhone }) => {
   await shown(page, "header-back").click();
 
   await deleteData(page);
-  await expect(page.getByTestId("profile-deletion-deferred")).toBeVisible();
+  await expect(page.getByTestId("profile-deletion-deferred")).toBeInViewport({
+    ratio: 1,
+  });
   await expect(page.getByRole("dialog")).toBeHidden();
 });
 

@@ -1,13 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Banner from "~/components/Banner";
 import Button from "~/components/Button";
 import Dialog from "~/components/Dialog";
 import TextField from "~/components/TextField";
 import useAction from "~/hooks/useAction";
 import useServices from "~/hooks/useServices";
-import { useSession } from "~/stores";
 
 // The same in every language.
 const WORD = "DELETE";
@@ -15,20 +13,6 @@ const WORD = "DELETE";
 export default function DeleteData() {
   const { t } = useTranslation("profile");
   const [isAsking, setIsAsking] = useState(false);
-  const isDeferred = useSession(({ user }) =>
-    Boolean(user?.deletionRequestedAt),
-  );
-  if (isDeferred) {
-    return (
-      <Banner
-        tone="warning"
-        icon="delete-clock"
-        title={t("deletion.deferredTitle")}
-        message={t("deletion.deferred")}
-        testID="profile-deletion-deferred"
-      />
-    );
-  }
   return (
     <>
       <Button
