@@ -1,3 +1,4 @@
+import { isMeasurable } from "@mountain-rescue/core/track/figures";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
@@ -5,7 +6,8 @@ import Map from "~/containers/Map";
 
 /** A Map with the person on it, greyed when the fix is old, and where their `track` began. */
 function UserMap({ fix, isStale, track, ...map }) {
-  const first = track?.[0];
+  // A cold receiver's first fixes can be kilometres out, and the line omits them.
+  const first = track?.find(isMeasurable) ?? track?.[0];
   const markers = [
     first && { ...first, accuracyM: null, id: "start", kind: "start" },
     fix && { ...fix, id: "user", kind: isStale ? "stale" : "user" },

@@ -81,6 +81,22 @@ test("without background location it says so, and keeps the screen lit", async (
   expect(phone.opened).toHaveLength(1);
 });
 
+test("a route can be stopped after the permission was withdrawn", async () => {
+  phone.foreground = "refused";
+  await open();
+  expect(screen.getByTestId("track-stop")).toBeEnabled();
+});
+
+test("the start is marked where the line begins, not at a poor first fix", async () => {
+  const poor = { ...pointAt(0), lat: 46.5, accuracyM: 2000 };
+  await open({}, async () => [poor, pointAt(1), pointAt(2)]);
+  await waitFor(() =>
+    expect(screen.UNSAFE_getAllByType(Map).at(-1).props.markers).toMatchObject([
+      { kind: "start", lat: pointAt(1).lat },
+    ]),
+  );
+});
+
 test("a point that arrives while the line is read is drawn once, in order", async () => {
   let finishReading;
   const reading = new Promise((resolve) => (finishReading = resolve));

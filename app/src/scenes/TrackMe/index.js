@@ -16,8 +16,9 @@ import Troubles from "./Troubles";
 import useLiveTrack from "./useLiveTrack";
 
 export default function TrackMe() {
+  const hasRoute = useRecorder(({ route }) => Boolean(route));
   return (
-    <LocationGate background>
+    <LocationGate background inUse={hasRoute}>
       <Recording />
     </LocationGate>
   );
