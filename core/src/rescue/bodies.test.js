@@ -65,6 +65,11 @@ test("names are trimmed, numbers made ready to dial, and an empty one is none", 
   );
 });
 
+test("a province code may be in lower case, or padded", () => {
+  const list = [{ id: "a", name: "A", provinces: ["tn", " BZ "] }];
+  assert.deepEqual(readRescueBodies(list)[0].provinces, ["TN", "BZ"]);
+});
+
 test("the bundled list is valid, and gives no telephone numbers", () => {
   assert.deepEqual(readRescueBodies(bodies), bodies);
   assert.ok(bodies.every((body) => !body.phone));

@@ -45,15 +45,17 @@ function readBody(entry, earlier, refuse) {
     return text;
   });
 
-  const provinces = entry.provinces ?? [];
-  if (!Array.isArray(provinces)) {
+  const codes = entry.provinces ?? [];
+  if (!Array.isArray(codes)) {
     refuse(`"provinces" must be a list of codes, such as ["TN"]`);
   }
-  for (const code of provinces) {
+  const provinces = codes.map((given) => {
+    const code = typeof given === "string" && given.trim().toUpperCase();
     if (!PROVINCE_CODES.has(code)) {
-      refuse(`${JSON.stringify(code)} is not a province code`);
+      refuse(`${JSON.stringify(given)} is not a province code`);
     }
-  }
+    return code;
+  });
 
   const typed = entry.phone ?? "";
   if (typed === "") return { id, name, provinces };
