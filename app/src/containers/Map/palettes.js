@@ -20,7 +20,7 @@ export const lightPalette = {
   tag: "#ffffff",
 };
 
-export const darkPalette = {
+const darkPalette = {
   ...lightPalette,
   italy: "#26362c",
   abroad: "#212122",

@@ -4,7 +4,7 @@ import Screen from "~/components/Screen";
 
 const SIDE_BY_SIDE_MIN_WIDTH = 640;
 const PANEL_WIDTH = 400;
-const MAP_MIN_HEIGHT = 130;
+const MAP_MIN_HEIGHT = 152;
 
 /**
  * A Screen with a `map` above it, or beside it in a wide window. The map stays

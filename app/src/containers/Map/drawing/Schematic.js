@@ -1,14 +1,13 @@
-import { Circle, G, Path, Text } from "react-native-svg";
+import { Circle, G, Text } from "react-native-svg";
 
 import { fonts } from "~/theme";
 
 import { FONT_SIZE } from "../geometry/layOutLabels";
 import { scaleOf } from "../geometry/scale";
 import Ground from "./Ground";
+import Place from "./Place";
 
-const ARROW = "M7 0L-6 6L-3 0L-6 -6Z";
 const RINGS_FROM_ZOOM = 10;
-const ALIGN_SHARE = { start: 0, middle: 0.5, end: 1 };
 
 /** The bundled map, which needs no connection. */
 export default function Schematic({ view, focus, labels, palette }) {
@@ -29,28 +28,8 @@ export default function Schematic({ view, focus, labels, palette }) {
           </Text>
         ))}
       </G>
-      {labels.places.map(({ id, point, ...words }) => (
-        <G key={id}>
-          <Circle
-            cx={point.x}
-            cy={point.y}
-            r={3.5}
-            fill={palette.tag}
-            stroke={palette.name}
-            strokeWidth={2}
-          />
-          <PlaceName {...words} palette={palette} />
-        </G>
-      ))}
-      {labels.signposts.map(({ id, point, angle, ...words }) => (
-        <G key={id}>
-          <Path
-            d={ARROW}
-            fill={palette.detail}
-            transform={`translate(${point.x} ${point.y}) rotate(${(angle * 180) / Math.PI})`}
-          />
-          <PlaceName {...words} palette={palette} />
-        </G>
+      {[...labels.places, ...labels.signposts].map(({ id, ...place }) => (
+        <Place key={id} {...place} palette={palette} />
       ))}
     </G>
   );
@@ -73,32 +52,4 @@ function RangeRings({ view, focus, color }) {
       strokeDasharray="2 5"
     />
   ));
-}
-
-function PlaceName({ name, detail, rect, palette }) {
-  const x = rect.x + rect.width * ALIGN_SHARE[rect.align];
-  return (
-    <G textAnchor={rect.align}>
-      <Text
-        x={x}
-        y={rect.y + 13}
-        fontFamily={fonts.semiBold}
-        fontSize={FONT_SIZE.name}
-        fill={palette.name}
-      >
-        {name}
-      </Text>
-      {detail !== "" && (
-        <Text
-          x={x}
-          y={rect.y + 27}
-          fontFamily={fonts.regular}
-          fontSize={FONT_SIZE.detail}
-          fill={palette.detail}
-        >
-          {detail}
-        </Text>
-      )}
-    </G>
-  );
 }

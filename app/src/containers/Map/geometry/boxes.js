@@ -1,6 +1,16 @@
 // A box is [west, south, east, north], in degrees.
 
-export const pointBox = ({ lat, lon }) => [lon, lat, lon, lat];
+/** The smallest box that holds some positions. */
+export function boxOf(positions) {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lon } of positions) {
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+  }
+  return [west, south, east, north];
+}
 
 export const joinBoxes = (boxes) =>
   boxes.reduce((a, b) => [

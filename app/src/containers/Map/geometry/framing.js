@@ -1,6 +1,6 @@
 import { boxAround } from "@mountain-rescue/core/geo/paths";
 
-import { joinBoxes, pointBox } from "./boxes";
+import { boxOf, joinBoxes } from "./boxes";
 import { fromWorld, toWorld, worldSize } from "./view";
 
 export const MIN_ZOOM = 4;
@@ -44,7 +44,7 @@ export function inSteps(position, zoom) {
 
 function neighbourhoodZoom(centre, size, gazetteer) {
   const places = gazetteer.nearby(centre, NEIGHBOUR_COUNT);
-  const zooms = places.map((place) => zoomToFit(pointBox(place), centre, size));
+  const zooms = places.map((place) => zoomToFit(boxOf([place]), centre, size));
   const { min, max } = NEIGHBOURHOOD_ZOOM;
   return zooms.length > 0 ? Math.max(Math.min(...zooms, max), min) : min;
 }
@@ -63,7 +63,7 @@ function centreOf(box) {
 function zoomToFit(box, centre, { width, height }) {
   const middle = toWorld(centre);
   const roomX = width / 2 - Math.min(60, width / 4);
-  const roomY = height / 2 - Math.min(56, height / 5);
+  const roomY = height / 2 - Math.min(56, height / 4);
   const scales = cornersOf(box).flatMap(({ x, y }) => [
     roomX / Math.abs(x - middle.x),
     roomY / Math.abs(y - middle.y),

@@ -89,3 +89,23 @@ test("a point that arrives late is drawn in its place", () => {
   trackPieces(track.filter((_, i) => i !== 100));
   expect(trackPieces(track)[0].lines[0][100]).toBe(track[100]);
 });
+
+test("a place's name never lies under the track", () => {
+  const view = viewOf({ lat: 46, lon: 11, zoom: 12 });
+  const village = { id: 1, name: "Carona", lat: 46, lon: 11 };
+  const only = { nearby: () => [], within: () => [village] };
+  // Straight through the village, from west to east.
+  const track = Array.from({ length: 100 }, (_, i) =>
+    view.toPosition({ x: i * 3.6, y: 150 }),
+  );
+  const labelsFor = (points) =>
+    layOutLabels({
+      ...{ view, gazetteer: only, markers: [], covered: [] },
+      pieces: trackPieces(points),
+    }).places;
+  const crossing = track.map((_, i) => view.toPosition({ x: 180, y: i * 3 }));
+
+  const [{ rect }] = labelsFor(track);
+  expect(rect.y).toBeGreaterThan(150);
+  expect(labelsFor([...track, ...crossing])).toEqual([]);
+});

@@ -99,10 +99,11 @@ function layOutPlaces(view, focus, gazetteer, space) {
         ? i18n.t("map:height", { metres: formatMetres(place.heightM) })
         : "";
     const size = sizeOf(place.name, detail);
-    const rect = space.take([
-      ...spotsAround(point, size, 8),
-      ...(isNearest ? spotsAround(point, size, 24) : []),
-    ]);
+    const spots = [8, isNearest ? 24 : 16].flatMap((gap) =>
+      spotsAround(point, size, gap),
+    );
+    // A name under the track cannot be read, so only the nearest may lie there.
+    const rect = space.take(isNearest ? spots : spots.filter(space.isOffTrack));
     if (!rect) continue;
     space.reserve(dot);
     places.push({ id: place.id, name: place.name, detail, point, rect });

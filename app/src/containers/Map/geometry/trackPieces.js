@@ -1,8 +1,7 @@
-import { isUsablePosition } from "@mountain-rescue/core/geo/position";
-import { isMeasurable } from "@mountain-rescue/core/track/figures";
+import { drawnPoints, isMeasurable } from "@mountain-rescue/core/track/figures";
 import { splitSegments } from "@mountain-rescue/core/track/segments";
 
-import { joinBoxes, pointBox } from "./boxes";
+import { boxOf } from "./boxes";
 
 const POINTS_PER_PIECE = 250;
 const piecesByFirstPoint = new WeakMap();
@@ -29,16 +28,12 @@ export default function trackPieces(track) {
 }
 
 function cutPiece(track, start, end) {
-  const points = track.slice(start, end + 1);
-  // Poor fixes are bridged, as in the figures, unless there is nothing better.
-  const drawn = points.filter(
-    points.some(isMeasurable) ? isMeasurable : isUsablePosition,
-  );
+  const drawn = drawnPoints(track.slice(start, end + 1));
   return {
     key: start,
     end,
     last: track[end],
-    box: drawn.length > 0 ? joinBoxes(drawn.map(pointBox)) : null,
+    box: drawn.length > 0 ? boxOf(drawn) : null,
     lines: splitSegments(drawn),
   };
 }
