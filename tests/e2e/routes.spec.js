@@ -102,6 +102,7 @@ test("renaming, export and deletion work offline and catch up", async ({
   await expect(page.getByTestId("routes-failed")).toBeVisible();
   await page.getByTestId("route-row").last().click();
   await expect(page.getByTestId("route-failed")).toBeVisible();
+  await expect(page.getByTestId("route-delete")).toBeInViewport({ ratio: 1 });
   await pressAndConfirm(page, "route-delete");
   await openRoute(page, "Opened");
   await giveName(page, "route-rename", "Piz Boè");

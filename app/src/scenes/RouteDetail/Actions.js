@@ -5,16 +5,14 @@ import { useTranslation } from "react-i18next";
 
 import ActionBar from "~/components/ActionBar";
 import Problem from "~/components/Problem";
-import RouteNameDialog from "~/containers/RouteNameDialog";
+import DeleteRouteDialog from "~/containers/DeleteRouteDialog";
 import useAction from "~/hooks/useAction";
-import useServices from "~/hooks/useServices";
 import { shareFile } from "~/lib/share";
 
 import ShareDialog from "./ShareDialog";
 
-export default function Actions({ route, points, track, profile }) {
+export default function Actions({ route, points, track, profile, onDeleted }) {
   const { t } = useTranslation("routes");
-  const { routes } = useServices();
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
 
@@ -26,22 +24,11 @@ export default function Actions({ route, points, track, profile }) {
     }),
   );
 
-  async function rename(name) {
-    await routes.rename(route.id, name);
-    close();
-  }
-
   return (
     <>
       <Problem message={exportGpx.problem} />
       <ActionBar
         actions={[
-          {
-            icon: "pencil",
-            label: t("detail.rename"),
-            onPress: () => setDialog("rename"),
-            testID: "route-rename",
-          },
           {
             icon: "file-export",
             label: t("detail.export"),
@@ -57,13 +44,19 @@ export default function Actions({ route, points, track, profile }) {
             onPress: () => setDialog("share"),
             testID: "route-share",
           },
+          {
+            icon: "delete",
+            tone: "danger",
+            label: t("delete.action"),
+            onPress: () => setDialog("delete"),
+            testID: "route-delete",
+          },
         ]}
       />
-      {dialog === "rename" && (
-        <RouteNameDialog
-          title={t("detail.rename")}
-          name={route.name}
-          onSave={rename}
+      {dialog === "delete" && (
+        <DeleteRouteDialog
+          route={route}
+          onDeleted={onDeleted}
           onDismiss={close}
         />
       )}

@@ -1,31 +1,27 @@
 import { SECOND } from "@mountain-rescue/core/time";
-import { isMeasurable } from "@mountain-rescue/core/track/figures";
-import { useMemo, useState } from "react";
+import { drawnPoints } from "@mountain-rescue/core/track/figures";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import Banner from "~/components/Banner";
-import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Loader from "~/components/Loader";
 import Text from "~/components/Text";
-import DeleteRouteDialog from "~/containers/DeleteRouteDialog";
 import Map from "~/containers/Map";
 import MapScreen from "~/containers/MapScreen";
 import RouteFigures from "~/containers/RouteFigures";
-import RouteStatus from "~/containers/RouteStatus";
-import { formatDateTime, formatSpan } from "~/i18n/format";
+import { formatSpan } from "~/i18n/format";
 
 import Actions from "./Actions";
 import ElevationChart from "./ElevationChart";
 import elevationProfile from "./elevationProfile";
+import Heading from "./Heading";
 
 const markerAt = ({ lat, lon }, kind) => ({ id: kind, kind, lat, lon });
 
-/** The line leaves out what the figures leave out, unless nothing else is known. */
 function drawingOf(points = []) {
-  const measured = points.filter(isMeasurable);
-  const track = measured.length > 0 ? measured : points;
+  const track = drawnPoints(points);
   const markers = [
     track.length > 1 && markerAt(track[0], "start"),
     track.length > 0 && markerAt(track.at(-1), "end"),
@@ -35,7 +31,6 @@ function drawingOf(points = []) {
 
 export default function RouteView({ route, points, failure, onDeleted }) {
   const { t } = useTranslation("routes");
-  const [isDeleting, setIsDeleting] = useState(false);
   const { track, markers, profile } = useMemo(
     () => drawingOf(points),
     [points],
@@ -54,33 +49,19 @@ export default function RouteView({ route, points, failure, onDeleted }) {
           />
         )
       }
-      reserve={570}
+      reserve={545}
       footer={
         <Actions
           route={route}
           points={points}
           track={track}
           profile={profile}
+          onDeleted={onDeleted}
         />
       }
       testID="route-screen"
     >
-      <View>
-        <Text
-          variant="title"
-          role="heading"
-          aria-level={2}
-          testID="route-title"
-        >
-          {route.name}
-        </Text>
-        <View style={styles.subtitle}>
-          <Text variant="secondary" tone="muted">
-            {formatDateTime(route.startedAt)}
-          </Text>
-          <RouteStatus route={route} />
-        </View>
-      </View>
+      <Heading route={route} />
       <RouteFigures
         route={route}
         timeLabel={t("figures.duration")}
@@ -101,34 +82,11 @@ export default function RouteView({ route, points, failure, onDeleted }) {
           )}
         </Card>
       )}
-      <Button
-        label={t("delete.action")}
-        icon="delete"
-        tone="danger"
-        mode="text"
-        onPress={() => setIsDeleting(true)}
-        testID="route-delete"
-      />
-      {isDeleting && (
-        <DeleteRouteDialog
-          route={route}
-          onDeleted={onDeleted}
-          onDismiss={() => setIsDeleting(false)}
-        />
-      )}
     </MapScreen>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
-  subtitle: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: 8,
-    rowGap: 4,
-  },
   note: { padding: 12 },
 });

@@ -1,3 +1,4 @@
+import { figuresOf } from "@mountain-rescue/core/track/figures";
 import { pretendFix } from "@mountain-rescue/core/track/pretendWalk";
 
 import altitudeAxis from "./altitudeAxis";
@@ -46,6 +47,17 @@ describe("the elevation profile", () => {
       3: { segment: 1 },
     });
     expect(elevationProfile(points).distanceM).toBeCloseTo(222.4, 1);
+  });
+
+  test("is as long as the route's figures say", () => {
+    const points = longRide.slice(0, 900).map((point, seq) => ({
+      ...point,
+      segment: Math.floor(seq / 200),
+      accuracyM: seq % 7 === 4 ? 300 : 8,
+    }));
+    expect(elevationProfile(points).distanceM).toBe(
+      figuresOf(points).distanceM,
+    );
   });
 
   test("keeps a summit of one point among 20,000, in few samples", () => {

@@ -1,32 +1,31 @@
-import {
-  addPoint,
-  emptyFigures,
-  isMeasurable,
-} from "@mountain-rescue/core/track/figures";
+import { distanceM } from "@mountain-rescue/core/geo/distance";
+import { isMeasurable } from "@mountain-rescue/core/track/figures";
+import { areJoined } from "@mountain-rescue/core/track/segments";
 
 const COLUMNS = 200;
 
 /**
- * Altitude against distance, by the same rules as the route's figures:
+ * Altitude against distance along the points that a route's figures count:
  * `{samples: [{distanceM, altitudeM}], distanceM, lowestM, highestM}`, or null
  * when there is no line to draw.
  */
 export default function elevationProfile(points) {
+  const track = points.filter(isMeasurable);
   const all = [];
-  let figures = emptyFigures();
-  for (const point of points) {
-    figures = addPoint(figures, point);
-    if (point.altitudeM != null && isMeasurable(point)) {
-      all.push({ distanceM: figures.distanceM, altitudeM: point.altitudeM });
-    }
-  }
+  let alongM = 0;
+  track.forEach((point, i) => {
+    const before = track[i - 1];
+    if (before && areJoined(before, point)) alongM += distanceM(before, point);
+    const { altitudeM } = point;
+    if (altitudeM != null) all.push({ distanceM: alongM, altitudeM });
+  });
   if (all.length < 2 || all[0].distanceM === all.at(-1).distanceM) return null;
 
-  const samples = keepExtremes(all, figures.distanceM / COLUMNS);
+  const samples = keepExtremes(all, alongM / COLUMNS);
   const altitudes = samples.map(({ altitudeM }) => altitudeM);
   return {
     samples,
-    distanceM: figures.distanceM,
+    distanceM: alongM,
     lowestM: Math.min(...altitudes),
     highestM: Math.max(...altitudes),
   };
@@ -42,6 +41,7 @@ function keepExtremes(samples, columnM) {
     if (sample.altitudeM > column.high.altitudeM) column.high = sample;
   }
   const extremes = columns.flatMap(({ low, high }) => [low, high]);
-  const kept = new Set([samples[0], ...extremes, samples.at(-1)]);
-  return samples.filter((sample) => kept.has(sample));
+  return [...new Set([samples[0], ...extremes, samples.at(-1)])].sort(
+    (a, b) => a.distanceM - b.distanceM,
+  );
 }

@@ -6,6 +6,8 @@ import {
   waitFor,
 } from "@testing-library/react-native";
 
+import { formatDateTime } from "~/i18n/format";
+
 import { phone } from "../../../testing/phone";
 import { renderApp } from "../../../testing/renderApp";
 
@@ -66,6 +68,17 @@ describe("the list", () => {
       Array.from({ length: 1000 }, (_, id) => ({ ...ROUTE, id: `${id}` })),
     );
     expect((await screen.findAllByTestId("route-row")).length).toBeLessThan(50);
+  });
+
+  test("gives a route's figures, and its date once", async () => {
+    const date = formatDateTime(ROUTE.startedAt);
+    await openList([
+      { ...ROUTE, name: date },
+      { ...ROUTE, id: "named", name: "Piz Boè" },
+    ]);
+    const rows = await screen.findAllByTestId("route-row");
+    expect(rows[1]).toHaveTextContent(/Piz Boè5\.0 km.+1 h 5 min.*\+207 m/);
+    expect(screen.getAllByText(date, { exact: false })).toHaveLength(2);
   });
 
   test("does not call a route uploaded that was never ended", async () => {
