@@ -17,6 +17,8 @@ import { createIngest } from "./tracks/ingest.js";
 import webPlugin from "./web/plugin.js";
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** For `listen`. After an outage every phone reconnects at once; Node's default queue is 511. */
+export const BACKLOG = 4096;
 
 /** The whole service, migrated and not yet listening. `close()` stops it gracefully. */
 export async function createServer({

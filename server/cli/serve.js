@@ -4,7 +4,7 @@ import path from "node:path";
 import { SECOND } from "@mountain-rescue/core/time";
 
 import { grantOperator } from "../accounts/operators.js";
-import { createServer } from "../createServer.js";
+import { BACKLOG, createServer } from "../createServer.js";
 import { DEMO_OPERATOR } from "../demo/accounts.js";
 import { demoWelcome } from "../demo/welcome.js";
 import { readSettings } from "../settings.js";
@@ -15,8 +15,6 @@ import { claimDatabase, withDatabaseUrl, withPool } from "./database.js";
 import { SetupError } from "./SetupError.js";
 import { pause, watchForStop } from "./stopSignal.js";
 
-// After an outage every phone reconnects at once; Node's default queue is 511.
-const BACKLOG = 4096;
 const CLUSTER_CHECK_MS = 2 * SECOND;
 
 export async function serve({ demo }) {

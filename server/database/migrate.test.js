@@ -17,16 +17,20 @@ const read = (file) =>
 for (const release of RELEASES) {
   test(`what ${release} stored reads the same, with the tokens that it issued`, async (t) => {
     const database = await startTestDatabase();
+    let server = null;
+    t.after(async () => {
+      await server?.stop();
+      await database.stop();
+    });
     const pool = createPool(database.url, {});
     await pool.query(await read(`${release}.sql`));
     await pool.end();
 
     const { now, replies } = JSON.parse(await read(`${release}.json`));
-    const server = await startTestServer({
+    server = await startTestServer({
       databaseUrl: database.url,
       clock: { now: () => now },
     });
-    t.after(() => server.stop().then(database.stop));
     for (const { token, path, body } of replies) {
       const reply = await ok(createClient(server.url, token)("GET", path));
       const [items, expected] = [[reply].flat(), [body].flat()];

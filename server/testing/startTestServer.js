@@ -5,7 +5,7 @@ import { normalizePhone } from "@mountain-rescue/core/account/phone";
 
 import { issueCode } from "../accounts/codes.js";
 import { grantOperator } from "../accounts/operators.js";
-import { createServer } from "../createServer.js";
+import { BACKLOG, createServer } from "../createServer.js";
 import { readSettings } from "../settings.js";
 import { createClient } from "./createClient.js";
 import { startTestDatabase } from "./startTestDatabase.js";
@@ -55,7 +55,11 @@ export async function startTestServer({
     sms: { send },
     logger: logger ?? { level: "error" },
   });
-  const url = await app.listen({ host: settings.host, port: settings.port });
+  const url = await app.listen({
+    host: settings.host,
+    port: settings.port,
+    backlog: BACKLOG,
+  });
 
   /** `profile` overrides the default one, and null leaves it unset. */
   async function signIn({
