@@ -140,7 +140,19 @@ test("a new phone gets 1,000 routes, and keeps those it has opened for use offli
   assert.equal(phone.routes().length, 1000);
   assert.deepEqual(phone.routes()[0], old.routes()[0]);
 
-  await phone.engine.routes.points(id);
+  // The second reading waits in SQLite's queue for the first one's copy.
+  async function open() {
+    const points = await phone.engine.routes.points(id);
+    assert.deepEqual(await phone.engine.routes.points(id), points);
+  }
+  // A full disk keeps nothing, and hides nothing.
+  phone.faults.sqlite = (_, source) => {
+    if (/INTO points/.test(source)) throw new Error("Disk full");
+  };
+  await open();
+  phone.faults.sqlite = null;
+
+  await open();
   phone.link.fault = FAULTS.offline;
   await phone.restart();
   assert.equal(phone.routes().length, 1000);

@@ -104,6 +104,13 @@ export function createRouteList(parts) {
     uploader.flush();
   }
 
+  const keepPoints = (id, points) =>
+    store.update(id, async (record, sql) => {
+      if (record.endedAt === null || record.deleted) return record;
+      await insertPoints(sql, id, points, { uploaded: true });
+      return { ...record, hasPoints: true };
+    });
+
   store.subscribe(({ listChanged }) => listChanged && publish());
   uploader.subscribe(() => publish());
 
@@ -123,11 +130,10 @@ export function createRouteList(parts) {
 
       const options = { signal: parts.signal };
       const points = await downloadPoints(api, id, options);
-      await store.update(id, async (record, sql) => {
-        if (record.endedAt === null || record.deleted) return record;
-        await insertPoints(sql, id, points, { uploaded: true });
-        return { ...record, hasPoints: true };
-      });
+      // The screen neither waits for the copy nor fails with it.
+      keepPoints(id, points).catch(({ message }) =>
+        log.warn("The route was not kept for use offline", { message }),
+      );
       return points;
     },
 
