@@ -96,6 +96,9 @@ test("renaming, export and deletion work offline and catch up", async ({
   const { page, namesOnServer } = phone;
   await openRoute(page, "Opened");
   await phone.cutApi();
+  // A route is drawn before it is stored. Opening it again waits for the copy.
+  await shown(page, "header-back").click();
+  await openRoute(page, "Opened");
   await page.reload();
 
   await page.getByTestId("tab-routes").click();
