@@ -32,6 +32,8 @@ export async function createServer({
   const app = Fastify({
     logger,
     logController: new LogController({ disableRequestLogging: true }),
+    // With no request log to match ids against, a logger for each request is only cost.
+    childLoggerFactory: (parent) => parent,
     trustProxy: settings.trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 60 * SECOND,

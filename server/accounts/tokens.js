@@ -1,5 +1,6 @@
 import { SECOND } from "@mountain-rescue/core/time";
 import { createSigner, createVerifier } from "fast-jwt";
+import { FifoMap } from "toad-cache";
 
 const seconds = (ms) => Math.floor(ms / SECOND);
 
@@ -13,9 +14,17 @@ export async function createTokens(db, configuredSecret) {
     key,
     algorithms: ["HS256"],
     ignoreExpiration: true, // Checked below, on the server's own clock.
-    // Uncached, the signature is a fifth of the cost of each upload.
-    cache: 10_000,
   });
+  // The signature is a fifth of the cost of each upload. fast-jwt's own cache hashes
+  // each token, which costs nearly as much.
+  const verified = new FifoMap(10_000);
+
+  function claimOf(token) {
+    const { sid, sub, client, exp } = verify(token);
+    const claim = { id: sid, userId: sub, client, expiresAt: exp * SECOND };
+    verified.set(token, claim);
+    return claim;
+  }
 
   return {
     issue: ({ id, userId, role, client, expiresAt }, now) =>
@@ -31,11 +40,8 @@ export async function createTokens(db, configuredSecret) {
     /** The session that a token claims, or null if it is not ours or has expired. */
     read(token, now) {
       try {
-        const { sid, sub, client, exp } = verify(token);
-        const expiresAt = exp * SECOND;
-        return expiresAt > now
-          ? { id: sid, userId: sub, client, expiresAt }
-          : null;
+        const claim = verified.get(token) ?? claimOf(token);
+        return claim.expiresAt > now ? claim : null;
       } catch {
         return null;
       }
