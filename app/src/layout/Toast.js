@@ -5,17 +5,21 @@ import Text from "~/components/Text";
 import { showToast, useToast } from "~/stores";
 import { createStyles } from "~/theme";
 
+const TAB_BAR_CLEARANCE = 64;
+
 export default function Toast() {
   const styles = useStyles();
-  const message = useToast((toast) => toast.message);
+  const { message, clearance } = useToast();
   if (!message) return null;
+
+  const bottom = Math.max(TAB_BAR_CLEARANCE, clearance);
   return (
     <Snackbar
       key={message}
       visible
       duration={5 * SECOND}
       onDismiss={() => showToast(null)}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.toast}
       testID="toast"
     >
@@ -25,8 +29,8 @@ export default function Toast() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // Clear of the tab bar, and never in the way of a tap.
-  wrapper: { bottom: 64, alignItems: "center", pointerEvents: "none" },
+  // Never in the way of a tap.
+  wrapper: { alignItems: "center", pointerEvents: "none" },
   toast: {
     maxWidth: "90%",
     pointerEvents: "none",

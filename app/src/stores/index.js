@@ -7,4 +7,4 @@ export {
   useRoutes,
   useSession,
 } from "./mirrors";
-export { showToast, useToast } from "./toast";
+export { raiseToast, showToast, useToast } from "./toast";

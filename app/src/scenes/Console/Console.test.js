@@ -4,6 +4,7 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import { alarmOf, renderConsole } from "../../../testing/consoleDesk";
 import { phone, setAppState } from "../../../testing/phone";
@@ -82,6 +83,19 @@ test("alarms out of view are named in the bar in turn, and only then reported se
   });
   await waitFor(() => expect(bar).toHaveTextContent(/Also new: Carla/));
   expect(reported()).toEqual(["Bea", "Dina", "Carla"]);
+});
+
+test("a toast stays above the red bar", async () => {
+  renderConsole({ open: [alarmOf(NEW)] });
+  const bar = await screen.findByTestId("console-attention");
+  await fireEventAsync(bar, "layout", {
+    nativeEvent: { layout: { height: 150 } },
+  });
+  await fireEventAsync.press(screen.getByTestId("queue-start-shift"));
+
+  let wrapper = await screen.findByTestId("toast");
+  while (!wrapper.props.wrapperStyle) wrapper = wrapper.parent;
+  expect(StyleSheet.flatten(wrapper.props.wrapperStyle).bottom).toBe(150);
 });
 
 test("an alarm that cannot be drawn leaves its row, the others and the ringing", async () => {
