@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
+import net from "node:net";
+import { text } from "node:stream/consumers";
 import { test } from "node:test";
 
 import { SECOND } from "@mountain-rescue/core/time";
@@ -90,6 +92,27 @@ test("a token in the address is not taken, and an oversized frame ends the socke
   const line = await connect(operator);
   line.socket.send("x".repeat(5000));
   await line.closed;
+});
+
+test("a handshake that fails is answered, and its connection closed", async () => {
+  for (const [method, status] of [
+    ["GET", 400],
+    ["HEAD", 404],
+  ]) {
+    const connection = net.connect(new URL(server.url).port, "127.0.0.1");
+    connection.setTimeout(10 * SECOND, () =>
+      connection.destroy(new Error(`${method} was left open`)),
+    );
+    const head = [
+      `${method} /ws HTTP/1.1`,
+      "Host: localhost",
+      "Connection: Upgrade",
+      "Upgrade: websocket",
+      `Authorization: Bearer ${operator.token}`,
+    ];
+    connection.write(`${head.join("\r\n")}\r\n\r\n`);
+    assert.match(await text(connection), new RegExp(`^HTTP/1.1 ${status}`));
+  }
 });
 
 test("a socket is pinged every 10 s, and dropped when silent or when its token expires", (t) => {

@@ -11,8 +11,9 @@ export default {
     if (!server.realtime.isListening())
       throw unavailable("The live feed is reconnecting");
     // A socket lasts for hours. Its HTTP reply, and the plugin's error listener
-    // below, would hold the whole request in memory for as long.
-    if (ws) reply.raw.detachSocket(raw.socket);
+    // below, would hold the whole request in memory for as long. A HEAD is never
+    // upgraded, and needs its reply.
+    if (ws && raw.method === "GET") reply.raw.detachSocket(raw.socket);
   },
   handler(socket, { server, session }) {
     socket.removeAllListeners("error").on("error", dropOnError);
