@@ -9,11 +9,15 @@ import {
   assertHas,
   ok,
   pointAt,
+  refused,
   startRoute,
   upload,
 } from "../testing/steps.js";
 
-const { clock, server } = await startServerForFile();
+const logged = [];
+const { clock, server } = await startServerForFile({
+  logger: { level: "warn", stream: { write: (line) => logged.push(line) } },
+});
 const walker = await server.signIn();
 
 // Around the size of the pages in which the server reads a route.
@@ -46,3 +50,28 @@ for (const length of [0, 1000, 2001]) {
     });
   });
 }
+
+test("a database fault is a 503 on the first page, and cuts the reply and is logged on a later one", async (t) => {
+  const { id } = await startRoute(walker);
+  await ok(
+    upload(walker, id, [pointAt(0, clock.iso()), pointAt(1000, clock.iso())]),
+  );
+  const query = server.db.query.bind(server.db);
+  let failAfterSeq;
+  t.mock.method(server.db, "query", (config, ...rest) =>
+    config.values?.[0] === id && config.values[1] === failAfterSeq
+      ? Promise.reject(new Error("Connection terminated unexpectedly"))
+      : query(config, ...rest),
+  );
+
+  for (const part of ["points", "gpx"]) {
+    const read = () => walker.request("GET", `/routes/${id}/${part}`);
+    failAfterSeq = -1;
+    await refused(read(), 503, "unavailable");
+
+    failAfterSeq = 0;
+    logged.length = 0;
+    await assert.rejects(read());
+    assert.match(logged.join(), /a reply was cut short/);
+  }
+});

@@ -1,8 +1,7 @@
-import { Readable } from "node:stream";
-
 import { list } from "@mountain-rescue/core/schemas/parts";
 import { point } from "@mountain-rescue/core/schemas/routes";
 
+import { streamOf } from "../../http/streamOf.js";
 import { pointPages } from "../pointPages.js";
 import { findOwnRoute } from "../routes.js";
 
@@ -24,10 +23,9 @@ export default {
     summary: "Read all points of one's own route, by seq",
     response: { 200: list(point) },
   },
-  async handler({ db, params, session }, reply) {
+  async handler({ db, log, params, session }, reply) {
     const route = await findOwnRoute(db, params.id, session.userId);
-    return reply
-      .type("application/json; charset=utf-8")
-      .send(Readable.from(jsonOf(pointPages(db, route.id))));
+    const json = await streamOf(jsonOf(pointPages(db, route.id)), log);
+    return reply.type("application/json; charset=utf-8").send(json);
   },
 };
