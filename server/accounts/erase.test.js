@@ -148,6 +148,16 @@ test("it follows a cancel at once, unless a stand-down is due", async () => {
   await assertSignedOut(late);
 });
 
+test("until the case ends, no move waits for an ordinary database connection", async (t) => {
+  const person = await server.signIn();
+  const { id } = await raise(person);
+  await requestDeletion(person);
+  const connect = t.mock.method(server.db, "connect");
+  await workCase(operator, id, "forward");
+  // The sweep's single queries pass a callback. A transaction passes nothing.
+  assert.ok(connect.mock.calls.every((call) => call.arguments.length > 0));
+});
+
 test("an erasure that fails leaves the case closed, and the sweep completes it", async () => {
   const person = await server.signIn();
   const { id } = await raise(person);

@@ -4,8 +4,9 @@ const BLANK = "[removed]";
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
 // Upper case does not depend on the next letter, so a word folds alike alone and in a text.
+// Lower case comes first for ẞ, which only then becomes SS as ß does.
 const fold = (text) =>
-  text.normalize("NFD").replace(/\p{M}/gu, "").toUpperCase();
+  text.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase().toUpperCase();
 const wordsOf = (text) => (text?.match(WORD) ?? []).map(fold);
 
 /** The number in any spacing, with or without its country code. */

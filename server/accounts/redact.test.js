@@ -45,3 +45,11 @@ test("an account with no profile blanks only its number", () => {
   assert.equal(redact("Richiamare 3471234567"), "Richiamare [removed]");
   assert.equal(redact(null), null);
 });
+
+test("blanks ß however it is written in capitals", () => {
+  const redact = redactorsFor({
+    phone: "+393471234567",
+    lastName: "Weiß",
+  }).inOwnCases;
+  assert.equal(redact("WEIẞ, WEISS"), "[removed], [removed]");
+});

@@ -75,7 +75,8 @@ export default {
         (after.updatedAt - after.createdAt) / SECOND,
       );
     }
-    if (!caller?.awaitsErasure) return forOperator(after, clock.now());
+    if (!after.endedAt || !caller?.awaitsErasure)
+      return forOperator(after, clock.now());
     await eraseAfterCase(server, caller.id);
     return forOperator(await findCase(db, params.id), clock.now());
   },
