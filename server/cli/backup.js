@@ -13,6 +13,8 @@ import { watchForStop } from "./stopSignal.js";
 const execute = promisify(execFile);
 // `new URL` refuses the usual address of a socket: postgresql://user@/name?host=…
 const PASSWORD = /^(\w+:\/\/[^:/?]*):([^/?]*)@/;
+// The driver ends the user's name at the last @, and PostgreSQL's programs at the first.
+const AT_IN_USER = /@(?=[^/?]*@)/g;
 
 export async function backUp(file, options) {
   // A backup that fails must not replace the last good one.
@@ -72,7 +74,7 @@ function runClient(program, databaseUrl, args) {
   const [folder = ""] = findPostgresFolders();
   // Other users of the machine can read a program's arguments.
   const password = databaseUrl.match(PASSWORD)?.[2];
-  const url = databaseUrl.replace(PASSWORD, "$1@");
+  const url = databaseUrl.replace(PASSWORD, "$1@").replace(AT_IN_USER, "%40");
   return execute(path.join(folder, program), ["-d", url, ...args], {
     env: {
       ...process.env,

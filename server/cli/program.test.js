@@ -20,6 +20,7 @@ import {
   startCommand,
   startDemo,
 } from "../testing/commandLine.js";
+import { withPool } from "./database.js";
 
 const DATA_DIR = makeScratchDir();
 after(() => rmSync(DATA_DIR, { recursive: true }));
@@ -128,7 +129,10 @@ describe("beside a running demo", { timeout: 240_000 }, () => {
   test("a backup restores into an empty database, and no other", async (t) => {
     const file = path.join(DATA_DIR, "demo.dump");
     const { url } = await startPrivateCluster(DATA_DIR, "demo");
-    const DATABASE_URL = url.replace(/@[^/]*/, ":p%40ss@");
+    await withPool(url, (db) =>
+      db.query('CREATE ROLE "it@cnsas" SUPERUSER LOGIN'),
+    );
+    const DATABASE_URL = url.replace(/\/\/[^/]*/, "//it@cnsas:p%40ss@");
     await output(`backup ${file} --demo`, { DATABASE_URL });
     assert.equal(statSync(file).mode & 0o077, 0);
     await refused(`restore ${file} --demo`, {}, /not empty/);
