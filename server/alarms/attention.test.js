@@ -15,19 +15,9 @@ import {
   refused,
   workCase,
 } from "../testing/steps.js";
-import { startServerForFile } from "../testing/startServerForFile.js";
+import { startDeskForFile } from "../testing/startDeskForFile.js";
 
-const { clock, server } = await startServerForFile();
-const marco = await server.signInOperator({ client: "device" });
-const giulia = await server.signInOperator({
-  client: "device",
-  profile: { firstName: "Giulia" },
-});
-
-async function newCase(fields) {
-  const person = await server.signIn({ profile: { medicalNotes: "Asma" } });
-  return { person, id: (await raise(person, fields)).id };
-}
+const { clock, giulia, marco, newCase } = await startDeskForFile();
 const attentionOf = async (id) => (await readAlarm(marco, id)).attention;
 
 test("a second press on a forwarded case rings again, and holds up the close", async () => {

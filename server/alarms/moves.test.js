@@ -11,25 +11,14 @@ import {
   listIds,
   move,
   ok,
-  raise,
   readAlarm,
   refused,
   workCase,
 } from "../testing/steps.js";
-import { startServerForFile } from "../testing/startServerForFile.js";
+import { startDeskForFile } from "../testing/startDeskForFile.js";
 import { exportAlarm, listAlarms } from "./archive.js";
 
-const { clock, server } = await startServerForFile();
-const marco = await server.signInOperator({ client: "device" });
-const giulia = await server.signInOperator({
-  client: "device",
-  profile: { firstName: "Giulia" },
-});
-
-async function newCase(fields) {
-  const person = await server.signIn({ profile: { medicalNotes: "Asma" } });
-  return { person, id: (await raise(person, fields)).id };
-}
+const { clock, giulia, marco, newCase, server } = await startDeskForFile();
 
 test("a case runs in order, and its caller sees each step and no note", async () => {
   const { person, id } = await newCase();

@@ -136,8 +136,7 @@ test("with two servers an alarm crosses to the other's console, and pages once a
   }
 });
 
-test("a server that dies in the middle of a page leaves it to the next", async () => {
-  // All that PostgreSQL sees of a crash: the connection that holds the pager goes.
+test("a page whose database connection is lost is sent by the next sweep", async () => {
   beforeSms = async (to) => {
     if (to !== ON_CALL[0]) return;
     beforeSms = null;
