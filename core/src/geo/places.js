@@ -7,11 +7,22 @@ import { bearingDeg, distanceM } from "./distance.js";
 const NEAREST_MAX_KM = 50;
 const DIRECTIONS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
 
-/** Takes data/places.json: one array for each field, most important place first. */
-export function createGazetteer({ names, provinces, lats, lons, heightsM }) {
-  const index = new KDBush(names.length);
-  lats.forEach((lat, id) => index.add(lons[id], lat));
-  index.finish();
+function unsortedIndex({ lats, lons }, ids) {
+  const index = new KDBush(ids.length);
+  for (let i = 0; i < ids.length; i++) index.add(lons[ids[i]], lats[ids[i]]);
+  return index;
+}
+
+/** The places' ids as the search index orders them. Sorting is too slow to leave to a phone. */
+export const indexOrderOf = (places) =>
+  Array.from(unsortedIndex(places, [...places.lats.keys()]).finish().ids);
+
+/** Takes data/places.json: one array for each field, most important place first, and `indexOrder`. */
+export function createGazetteer(places) {
+  const { names, provinces, lats, lons, heightsM, indexOrder } = places;
+  // Added in the index's own order, the points need no sorting.
+  const index = KDBush.from(unsortedIndex(places, indexOrder).data);
+  index.ids.set(indexOrder);
 
   const placeOf = (id) => ({
     id,

@@ -5,7 +5,7 @@ import * as fc from "fast-check";
 
 import places from "../../data/places.json" with { type: "json" };
 import { distanceM, moveBy } from "./distance.js";
-import { createGazetteer } from "./places.js";
+import { createGazetteer, indexOrderOf } from "./places.js";
 
 const gazetteer = createGazetteer(places);
 const canazei = gazetteer.nearest({ lat: 46.4766, lon: 11.7705 });
@@ -33,6 +33,10 @@ test("finds the place that a scan of them all finds", () => {
     }),
     { numRuns: 30, seed: 1 },
   );
+});
+
+test("the bundled order is the one that the installed index would sort into", () => {
+  assert.deepEqual(places.indexOrder, indexOrderOf(places));
 });
 
 test("names no place far from Italy", () => {
