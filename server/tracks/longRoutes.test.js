@@ -75,3 +75,22 @@ test("a database fault is a 503 on the first page, and cuts the reply and is log
     assert.match(logged.join(), /a reply was cut short/);
   }
 });
+
+for (const part of ["points", "gpx"]) {
+  test(`a route deleted while its ${part} download runs does not pass for a shorter one`, async (t) => {
+    const { id } = await startRoute(walker);
+    await ok(
+      upload(walker, id, [pointAt(0, clock.iso()), pointAt(1000, clock.iso())]),
+    );
+    const query = server.db.query.bind(server.db);
+    t.mock.method(server.db, "query", async (config, ...rest) => {
+      const isSecondPage = config.values?.[0] === id && config.values[1] === 0;
+      if (isSecondPage) await walker.request("DELETE", `/routes/${id}`);
+      return query(config, ...rest);
+    });
+
+    const read = () => walker.request("GET", `/routes/${id}/${part}`);
+    await assert.rejects(read());
+    await refused(read(), 410, "route_deleted");
+  });
+}

@@ -45,6 +45,12 @@ export const findOwnRoute = async (db, id, userId) =>
 export const lockOwnRoute = async (connection, id, userId) =>
   existing(await selectOwnLocked(connection, id, userId));
 
+/** A route's points for a download, in which a deletion must not pass for its end. */
+export async function* downloadPages(db, route) {
+  yield* pointPages(db, route.id);
+  await findOwnRoute(db, route.id, route.userId);
+}
+
 async function currentFigures(db, route) {
   if (route.figuredPoints === route.pointCount) return route;
   let figures = emptyFigures();

@@ -3,8 +3,7 @@ import { createGpxWriter } from "@mountain-rescue/core/gpx/writeGpx";
 import contentDisposition from "content-disposition";
 
 import { streamOf } from "../../http/streamOf.js";
-import { pointPages } from "../pointPages.js";
-import { findOwnRoute } from "../routes.js";
+import { downloadPages, findOwnRoute } from "../routes.js";
 
 async function* gpxOf(name, pages) {
   const writer = createGpxWriter(name);
@@ -21,9 +20,12 @@ export default {
   url: "/routes/:id/gpx",
   schema: { summary: "Download one's own route as GPX 1.1" },
   async handler({ db, log, params, session }, reply) {
-    const { id, name } = await findOwnRoute(db, params.id, session.userId);
-    const gpx = await streamOf(gpxOf(name, pointPages(db, id)), log);
-    const fileName = routeFileName(name, "gpx");
+    const route = await findOwnRoute(db, params.id, session.userId);
+    const gpx = await streamOf(
+      gpxOf(route.name, downloadPages(db, route)),
+      log,
+    );
+    const fileName = routeFileName(route.name, "gpx");
     const fallback = fileName.replace(/[^ -~]/gu, "_");
     return reply
       .type("application/gpx+xml; charset=utf-8")

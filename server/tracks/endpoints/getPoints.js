@@ -2,8 +2,7 @@ import { list } from "@mountain-rescue/core/schemas/parts";
 import { point } from "@mountain-rescue/core/schemas/routes";
 
 import { streamOf } from "../../http/streamOf.js";
-import { pointPages } from "../pointPages.js";
-import { findOwnRoute } from "../routes.js";
+import { downloadPages, findOwnRoute } from "../routes.js";
 
 async function* jsonOf(pages) {
   let before = "[";
@@ -25,7 +24,7 @@ export default {
   },
   async handler({ db, log, params, session }, reply) {
     const route = await findOwnRoute(db, params.id, session.userId);
-    const json = await streamOf(jsonOf(pointPages(db, route.id)), log);
+    const json = await streamOf(jsonOf(downloadPages(db, route)), log);
     return reply.type("application/json; charset=utf-8").send(json);
   },
 };
