@@ -10,6 +10,7 @@ import { createPool } from "./database/pool.js";
 import { api, stamp } from "./http/api.js";
 import { drainOnClose } from "./http/drain.js";
 import { notFound, sendError } from "./http/errors.js";
+import { closeStrayUpgrades } from "./http/strayUpgrades.js";
 import { createMetrics } from "./monitoring/metrics.js";
 import { startRealtime } from "./realtime/startRealtime.js";
 import { startSweeping } from "./sweep.js";
@@ -68,6 +69,7 @@ export async function createServer({
     app.decorate("realtime", await startRealtime(app));
     app.decorate("sweep", startSweeping(app));
     drainOnClose(app);
+    closeStrayUpgrades(app);
     await app.register(api);
     await app.register(webPlugin, { settings });
   } catch (error) {

@@ -95,16 +95,19 @@ test("a token in the address is not taken, and an oversized frame ends the socke
 });
 
 test("a handshake that fails is answered, and its connection closed", async () => {
-  for (const [method, status] of [
-    ["GET", 400],
-    ["HEAD", 404],
+  for (const [target, status] of [
+    ["GET /ws", 400],
+    ["HEAD /ws", 404],
+    ["GET /no-such-path", 404],
+    ["GET /%zz", 400],
+    ["GET /config.json", 200],
   ]) {
     const connection = net.connect(new URL(server.url).port, "127.0.0.1");
     connection.setTimeout(10 * SECOND, () =>
-      connection.destroy(new Error(`${method} was left open`)),
+      connection.destroy(new Error(`${target} was left open`)),
     );
     const head = [
-      `${method} /ws HTTP/1.1`,
+      `${target} HTTP/1.1`,
       "Host: localhost",
       "Connection: Upgrade",
       "Upgrade: websocket",
