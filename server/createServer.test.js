@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
+import net from "node:net";
+import { text } from "node:stream/consumers";
 import { after, test } from "node:test";
 
+import { SECOND } from "@mountain-rescue/core/time";
 import pg from "pg";
 
 import { openTestSocket } from "./testing/openTestSocket.js";
@@ -140,5 +143,21 @@ test("a stop closes the sockets and answers the alarm under way", async () => {
   assert.equal(await line.closed, 1001);
   await lock.release();
   assert.equal((await raising).status, "sent");
+  await stopping;
+});
+
+test("a stop answers a handshake that was still arriving", async () => {
+  const server = await startServer();
+  const connection = net.connect(new URL(server.url).port, "127.0.0.1");
+  connection.setTimeout(10 * SECOND, () =>
+    connection.destroy(new Error("The handshake was left open")),
+  );
+  connection.write("GET /ws HTTP/1.1\r\nHost: localhost\r\n");
+  const line = await openTestSocket(server.url, (await server.signIn()).token);
+
+  const stopping = server.stop();
+  await line.closed;
+  connection.write("Connection: Upgrade\r\nUpgrade: websocket\r\n\r\n");
+  assert.match(await text(connection), /^HTTP\/1.1 [45]/);
   await stopping;
 });

@@ -9,8 +9,14 @@ const IDLE_LIMIT_MS = SECOND;
  * with a page or a 404 would stay open for good, and hold up a stop.
  */
 export function closeStrayUpgrades(app) {
-  app.server.on("upgrade", ({ url }, socket) => {
+  function limit({ url }, socket) {
     if (url.split("?")[0] !== openSocket.url)
       socket.setTimeout(IDLE_LIMIT_MS, socket.destroy);
+  }
+  app.server.on("upgrade", limit);
+  // The socket plugin stops listening here. Left alone, this listener would be
+  // handed every late handshake, and answer none.
+  app.addHook("preClose", async () => {
+    app.server.off("upgrade", limit);
   });
 }
