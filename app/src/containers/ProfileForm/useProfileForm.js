@@ -14,14 +14,21 @@ const formValuesOf = (user) =>
 export default function useProfileForm(onSaved) {
   const { session } = useServices().connection;
   const user = useSession((state) => state.user);
-  const { control, handleSubmit, reset, formState } = useForm({
-    values: formValuesOf(user),
-    // A profile that arrives from the server leaves what is being typed alone.
-    resetOptions: { keepDirtyValues: true },
-  });
+  const { control, handleSubmit, getValues, setValue, reset, formState } =
+    useForm({
+      values: formValuesOf(user),
+      // A profile that arrives from the server leaves what is being typed alone.
+      resetOptions: { keepDirtyValues: true },
+    });
   const { run, busy, problem } = useAction(async (fields) => {
     await session.saveProfile(fields);
+    // A save can take seconds, and typing goes on meanwhile.
+    const typedSince = Object.entries(getValues()).filter(
+      ([name, value]) => value !== fields[name],
+    );
     reset(formValuesOf(session.getState().user), { keepDirtyValues: false });
+    for (const [name, value] of typedSince)
+      setValue(name, value, { shouldDirty: true });
     onSaved?.();
   });
 

@@ -1,23 +1,51 @@
 import {
+  act,
   fireEvent,
   screen,
   userEvent,
   waitFor,
 } from "@testing-library/react-native";
 
-import { renderApp } from "../../../testing/renderApp";
+import { useSession } from "~/stores";
+
+import { ANNA, renderApp } from "../../../testing/renderApp";
 
 const press = async (testID) =>
   userEvent.press(await screen.findByTestId(testID));
 
 async function open({ unsent = false } = {}) {
-  const session = { signOut: jest.fn(), requestDeletion: jest.fn() };
+  const session = {
+    signOut: jest.fn(),
+    requestDeletion: jest.fn(),
+    saveProfile: jest.fn(),
+    getState: useSession.getState,
+  };
   renderApp({
     services: { connection: { session }, hasUnsent: async () => unsent },
   });
   await press("tab-profile");
   return session;
 }
+
+test("what is typed during a slow save stays, still to be saved", async () => {
+  const session = await open();
+  let answer;
+  session.saveProfile.mockReturnValue(new Promise((done) => (answer = done)));
+  const name = await screen.findByTestId("profile-first-name");
+  const notes = screen.getByTestId("profile-medical-notes");
+  fireEvent.changeText(name, " Annamaria ");
+  await press("profile-save");
+  await waitFor(() => expect(session.saveProfile).toHaveBeenCalled());
+  fireEvent.changeText(notes, "Asthma");
+
+  await act(async () => {
+    useSession.setState({ user: { ...ANNA, firstName: "Annamaria" } });
+    answer();
+  });
+  expect(name).toHaveDisplayValue("Annamaria", { trim: false });
+  expect(notes).toHaveDisplayValue("Asthma");
+  expect(screen.getByTestId("profile-save")).toBeEnabled();
+});
 
 test.each([true, false])(
   "signing out asks first (something unsent: %s)",
