@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import Banner from "~/components/Banner";
 import Button from "~/components/Button";
 import { useStayAwake } from "~/lib/keep-awake";
+import { cannotLocate } from "~/permissions/accessStore";
 import {
   locationAccess,
   openSettings,
@@ -17,9 +18,11 @@ const REMEDIES = { undetermined: requestBackground, refused: openSettings };
 export default function BackgroundNote({ isRecording }) {
   const { t } = useTranslation("routes");
   const permission = useStore(locationAccess, ({ background }) => background);
+  const isBlind = useStore(locationAccess, cannotLocate);
   const remedy = REMEDIES[permission];
-  useStayAwake(isRecording && permission !== "granted");
+  useStayAwake(isRecording && !isBlind && permission !== "granted");
 
+  if (isBlind) return null;
   if (permission === "granted") {
     return (
       <Banner

@@ -87,6 +87,13 @@ test("a route can be stopped after the permission was withdrawn", async () => {
   expect(screen.getByTestId("track-stop")).toBeEnabled();
 });
 
+test("with no permission it claims no recording, and lets the screen sleep", async () => {
+  phone.foreground = phone.background = "refused";
+  await open();
+  expect(screen.queryByTestId("track-screen-only")).toBeNull();
+  await waitFor(() => expect(phone.wakeLocks.size).toBe(0));
+});
+
 test("the start is marked where the line begins, not at a poor first fix", async () => {
   const poor = { ...pointAt(0), lat: 46.5, accuracyM: 2000 };
   await open({}, async () => [poor, pointAt(1), pointAt(2)]);
