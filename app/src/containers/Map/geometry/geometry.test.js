@@ -90,7 +90,7 @@ test("a point that arrives late is drawn in its place", () => {
   expect(trackPieces(track)[0].lines[0][100]).toBe(track[100]);
 });
 
-test("a place's name never lies under the track", () => {
+test("a place's name keeps clear of the track's points", () => {
   const view = viewOf({ lat: 46, lon: 11, zoom: 12 });
   const village = { id: 1, name: "Carona", lat: 46, lon: 11 };
   const only = { nearby: () => [], within: () => [village] };

@@ -50,7 +50,8 @@ export default function layOutLabels({
   return { tags, places, signposts, degrees: layOutDegrees(view, space) };
 }
 
-// A bounded sample of the track in view, whatever its length.
+// A bounded sample of the track in view, whatever its length. Zoomed far in, a
+// name can fall between two of its points.
 function trackSpots(view, pieces) {
   const lines = pathsIn(pieces, view.box).flatMap((piece) => piece.lines);
   const pointCount = lines.reduce((sum, line) => sum + line.length, 0);
