@@ -1,11 +1,10 @@
 import assert from "node:assert/strict";
-import net from "node:net";
 import { text } from "node:stream/consumers";
 import { after, test } from "node:test";
 
-import { SECOND } from "@mountain-rescue/core/time";
 import pg from "pg";
 
+import { connectRaw } from "./testing/connectRaw.js";
 import { openTestSocket } from "./testing/openTestSocket.js";
 import { startTestDatabase } from "./testing/startTestDatabase.js";
 import { startTestServer } from "./testing/startTestServer.js";
@@ -148,10 +147,7 @@ test("a stop closes the sockets and answers the alarm under way", async () => {
 
 test("a stop answers a handshake that was still arriving", async () => {
   const server = await startServer();
-  const connection = net.connect(new URL(server.url).port, "127.0.0.1");
-  connection.setTimeout(10 * SECOND, () =>
-    connection.destroy(new Error("The handshake was left open")),
-  );
+  const connection = connectRaw(server.url, "The handshake");
   connection.write("GET /ws HTTP/1.1\r\nHost: localhost\r\n");
   const line = await openTestSocket(server.url, (await server.signIn()).token);
 

@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
-import net from "node:net";
 import { text } from "node:stream/consumers";
 import { test } from "node:test";
 
 import { SECOND } from "@mountain-rescue/core/time";
 
 import { grantOperator } from "../accounts/operators.js";
+import { connectRaw } from "../testing/connectRaw.js";
 import { openTestSocket } from "../testing/openTestSocket.js";
 import { assertHas, cancel, ok, raise, workCase } from "../testing/steps.js";
 import { startServerForFile } from "../testing/startServerForFile.js";
@@ -102,10 +102,7 @@ test("a handshake that fails is answered, and its connection closed", async () =
     ["GET /%zz", 400],
     ["GET /config.json", 200],
   ]) {
-    const connection = net.connect(new URL(server.url).port, "127.0.0.1");
-    connection.setTimeout(10 * SECOND, () =>
-      connection.destroy(new Error(`${target} was left open`)),
-    );
+    const connection = connectRaw(server.url, target);
     const head = [
       `${target} HTTP/1.1`,
       "Host: localhost",
