@@ -87,7 +87,7 @@ test("a route can be stopped after the permission was withdrawn", async () => {
   expect(screen.getByTestId("track-stop")).toBeEnabled();
 });
 
-test("with no permission it claims no recording, and lets the screen sleep", async () => {
+test("with no permission it drops the screen-only note, and lets the screen sleep", async () => {
   phone.foreground = phone.background = "refused";
   await open();
   expect(screen.queryByTestId("track-screen-only")).toBeNull();
